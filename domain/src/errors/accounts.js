@@ -1,0 +1,5 @@
+export default {
+    EMAIL_TAKEN: 409,
+    WRONG_CREDENTIALS: 401,
+    ACCOUNT_SUSPENDED: 403,
+};

@@ -1,0 +1,2 @@
+export const LANGUAGES = ['en', 'fr', 'sw'];
+export const FALLBACK_LANGUAGE = 'en';
