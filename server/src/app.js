@@ -1,0 +1,77 @@
+import { existsSync, readdirSync } from 'node:fs';
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import manifest from '../../package.json' with { type: 'json' };
+import { openCatalog } from './features/catalog/index.js';
+import { guardRoutes } from './platform/authGuard.js';
+import { openContext } from './platform/context.js';
+import { notFound, replyWithFailure } from './platform/errors.js';
+import { scheduleHousekeeping } from './platform/housekeeping.js';
+import { useZodSchemas } from './platform/schemas.js';
+import { serveWebApp } from './platform/webApp.js';
+
+const FEATURES = new URL('./features/', import.meta.url);
+const MAX_BODY_BYTES = 128 * 1024;
+
+const API_POLICY = {
+    useDefaults: false,
+    directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
+};
+
+const OPEN_API = {
+    info: { title: 'Expert Market', version: manifest.version },
+    components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    security: [{ bearer: [] }],
+};
+
+/** Each folder under features/ with a plugin.js is loaded as `plugin(api, ctx)`. */
+async function serveApi(api, ctx) {
+    await api.register(helmet, { contentSecurityPolicy: API_POLICY });
+    await api.register(compress, { globalDecompression: false });
+    guardRoutes(api, ctx);
+    api.setNotFoundHandler(() => Promise.reject(notFound()));
+    api.get('/health', { config: { access: 'public' } }, () => ({ status: 'ok' }));
+    api.get('/openapi.json', { config: { access: 'public' } }, () => api.swagger());
+
+    for (const feature of readdirSync(FEATURES)) {
+        const entry = new URL(`${feature}/plugin.js`, FEATURES);
+        if (!existsSync(entry)) continue;
+        const { default: plugin } = await import(entry);
+        await api.register(async (scope) => plugin(scope, ctx));
+    }
+}
+
+export async function buildApp(config) {
+    const ctx = await openContext(config);
+    ctx.catalog = await openCatalog(ctx);
+    scheduleHousekeeping(ctx);
+
+    const app = Fastify({
+        loggerInstance: ctx.log,
+        logController: new LogController({ disableRequestLogging: config.LOG_LEVEL !== 'debug' }),
+        bodyLimit: MAX_BODY_BYTES,
+        trustProxy: (_address, hop) => hop < config.TRUST_PROXY_HOPS,
+        frameworkErrors: replyWithFailure,
+        // Loading a large map index takes longer than the default ten seconds allow.
+        pluginTimeout: 0,
+    });
+    app.decorate('ctx', ctx);
+    useZodSchemas(app, config);
+    app.setErrorHandler(replyWithFailure);
+    app.addHook('onListen', async () => ctx.scheduler.start());
+    app.addHook('preClose', async () => {
+        ctx.realtime.io.engine.close();
+    });
+    app.addHook('onClose', ctx.close);
+
+    await app.register(cookie);
+    await app.register(swagger, { openapi: OPEN_API, transform: jsonSchemaTransform });
+    await app.register((api) => serveApi(api, ctx), { prefix: '/api' });
+    await app.register((site) => serveWebApp(site, config));
+    ctx.realtime.io.attach(app.server);
+    return app;
+}

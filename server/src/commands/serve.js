@@ -1,0 +1,13 @@
+import closeWithGrace from 'close-with-grace';
+import { buildApp } from '../app.js';
+
+/** Serves until the process is told to stop, then finishes open requests first. */
+export async function serve(config) {
+    const app = await buildApp(config);
+    const address = await app.listen({ host: config.HOST, port: config.PORT });
+    closeWithGrace({ delay: 10_000, logger: app.log }, async ({ err }) => {
+        if (err) app.log.error({ err }, 'stopping after a fault');
+        await app.close();
+    });
+    return { app, address };
+}

@@ -1,0 +1,11 @@
+export { accountAnswer, sessionAnswer } from './answers.js';
+export { hashPassword, isRightPassword } from './passwords.js';
+export {
+    createAccount,
+    emailSubject,
+    findBySubject,
+    readAccount,
+    startOfToday,
+} from './queries.js';
+export { clearCookies, signIn } from './sessionReplies.js';
+export { endSessions, startSession } from './sessions.js';

@@ -1,0 +1,1 @@
+export const mediaUrl = (mediaId) => mediaId && `/api/media/${mediaId}`;

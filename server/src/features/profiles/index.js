@@ -1,0 +1,2 @@
+export { ownProfileAnswer } from './answers.js';
+export { readOwnProfile } from './queries.js';

@@ -1,0 +1,45 @@
+// Both databases store flags as 0 or 1 and lists as JSON text. Columns are known by name.
+import { OperationNodeTransformer } from 'kysely';
+
+const FLAGS = [
+    'isModerator',
+    'expertMode',
+    'globalVisible',
+    'verified',
+    'exactPin',
+    'remote',
+    'read',
+];
+const JSON_VALUES = ['titles', 'categories', 'photoIds', 'mutedNotifications', 'json'];
+
+const store = (value) => (typeof value === 'boolean' ? Number(value) : value);
+
+class FlagsAsNumbers extends OperationNodeTransformer {
+    transformValue(node) {
+        return { ...node, value: store(node.value) };
+    }
+
+    transformPrimitiveValueList(node) {
+        return { ...node, values: node.values.map(store) };
+    }
+}
+
+const flagsAsNumbers = new FlagsAsNumbers();
+
+function revive(rows, columns, convert) {
+    for (const column of columns.filter((name) => name in rows[0])) {
+        for (const row of rows) if (row[column] !== null) row[column] = convert(row[column]);
+    }
+}
+
+/** Writers pass booleans as they are, and lists through JSON.stringify. Readers get both back. */
+export const columnTypes = {
+    transformQuery: ({ node }) => flagsAsNumbers.transformNode(node),
+    async transformResult({ result }) {
+        if (result.rows.length > 0) {
+            revive(result.rows, FLAGS, Boolean);
+            revive(result.rows, JSON_VALUES, JSON.parse);
+        }
+        return result;
+    },
+};

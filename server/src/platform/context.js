@@ -1,0 +1,47 @@
+import { mkdir } from 'node:fs/promises';
+import Redis from 'ioredis';
+import { openChangeLog } from './changeLog.js';
+import { openDatabase } from './database.js';
+import { openDialect } from './dialect.js';
+import { createEvents } from './events.js';
+import { createLogger } from './logger.js';
+import { createRateLimits } from './rateLimits.js';
+import { openRealtime } from './realtime.js';
+import { createScheduler } from './scheduler.js';
+import { loadSecret } from './storedValues.js';
+import { createTokens } from './tokens.js';
+import { openViewers } from './viewers.js';
+
+/** The migrated database and its change log: enough for an operator's command. */
+export async function openData(config) {
+    await mkdir(config.DATA_DIR, { recursive: true, mode: 0o700 });
+    const log = createLogger(config.LOG_LEVEL, config.logDestination);
+    const dialect = openDialect(config, log);
+    const db = await openDatabase(dialect);
+    const changes = await openChangeLog({ db, dialect, log });
+    const secrets = { tokens: await loadSecret(db, 'tokens'), pins: await loadSecret(db, 'pins') };
+    async function close() {
+        await changes.close();
+        await db.destroy();
+    }
+    return { config, log, dialect, db, changes, secrets, events: createEvents(), close };
+}
+
+/** All that a serving process shares between its features. */
+export async function openContext(config) {
+    const data = await openData(config);
+    const redis = config.REDIS_URL && new Redis(config.REDIS_URL, { maxRetriesPerRequest: null });
+    redis?.on('error', (error) => data.log.warn({ code: error.code }, 'Redis connection lost'));
+    const ctx = { ...data, redis };
+    ctx.rateLimit = createRateLimits(ctx);
+    ctx.scheduler = createScheduler(ctx);
+    ctx.tokens = createTokens(ctx.secrets.tokens);
+    ctx.viewers = await openViewers(ctx);
+    ctx.realtime = await openRealtime(ctx);
+    ctx.close = async () => {
+        await ctx.scheduler.stop();
+        redis?.disconnect();
+        await data.close();
+    };
+    return ctx;
+}

@@ -1,0 +1,30 @@
+import { Refusal, STATUS_BY_CODE } from '@expert-market/domain/errors';
+
+const DISK_FULL = new Set(['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100']);
+const STORE_UNREACHABLE = new Set(['ECONNREFUSED', 'ECONNRESET', 'SQLITE_BUSY', '57P01', '57P03']);
+
+function codeOf(error) {
+    if (error.statusCode === 413) return 'REQUEST_TOO_LARGE';
+    if (error.statusCode === 404) return 'NOT_FOUND';
+    if (error.statusCode >= 400 && error.statusCode < 500) return 'INVALID_INPUT';
+    const cause = error.cause?.code ?? error.code;
+    if (DISK_FULL.has(cause)) return 'STORAGE_FULL';
+    return STORE_UNREACHABLE.has(cause) ? 'SERVER_UNAVAILABLE' : 'SERVER_ERROR';
+}
+
+/** What a client is told of any failure, over HTTP or a socket. Faults of ours are logged. */
+export function describeFailure(error, log) {
+    if (error instanceof Refusal) return { code: error.code, fields: error.fields };
+    const code = codeOf(error);
+    if (STATUS_BY_CODE[code] >= 500) log.error({ err: error }, 'request failed');
+    return { code };
+}
+
+export function replyWithFailure(error, request, reply) {
+    const failure = describeFailure(error, request.log);
+    if (error.retryAfterSeconds) reply.header('retry-after', error.retryAfterSeconds);
+    reply.code(STATUS_BY_CODE[failure.code]).type('application/json').send(JSON.stringify(failure));
+}
+
+/** For `executeTakeFirstOrThrow(notFound)`. */
+export const notFound = () => new Refusal('NOT_FOUND');

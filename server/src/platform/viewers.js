@@ -1,0 +1,50 @@
+import { LRUCache } from 'lru-cache';
+
+async function loadViewer(db, id) {
+    const user = await db
+        .selectFrom('users')
+        .innerJoin('profiles', 'profiles.userId', 'users.id')
+        .select(['id', 'isModerator', 'language', 'lat', 'lng', 'placeId', 'countryCode'])
+        .select('lastActiveAt')
+        .where('id', '=', id)
+        .where('deletedAt', 'is', null)
+        .where('suspendedAt', 'is', null)
+        .executeTakeFirst();
+    if (!user) return null;
+    const sessions = await db
+        .selectFrom('sessions')
+        .select('id')
+        .where('userId', '=', id)
+        .execute();
+    const blocks = await db
+        .selectFrom('blocks')
+        .select('blockedId as id')
+        .where('blockerId', '=', id)
+        .union(db.selectFrom('blocks').select('blockerId as id').where('blockedId', '=', id))
+        .execute();
+    const idsOf = (rows) => new Set(rows.map((row) => row.id));
+    return { ...user, sessionIds: idsOf(sessions), blockedIds: idsOf(blocks) };
+}
+
+/** What each request needs to know of its sender, kept in memory until that person changes. */
+export async function openViewers({ db, changes }) {
+    const cache = new LRUCache({ max: 20_000 });
+    await changes.follow((subjects) => subjects.forEach((id) => cache.delete(id)));
+
+    function reload(userId) {
+        const loading = loadViewer(db, userId);
+        cache.set(userId, loading);
+        loading.catch(() => cache.delete(userId));
+        return loading;
+    }
+
+    return {
+        /** Null once the sign-in has ended, or the account is deleted or suspended. */
+        async find({ userId, sessionId }) {
+            const cached = await cache.get(userId);
+            if (cached?.sessionIds.has(sessionId)) return cached;
+            const fresh = await reload(userId);
+            return fresh?.sessionIds.has(sessionId) ? fresh : null;
+        },
+    };
+}

@@ -1,0 +1,33 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+export const COMMAND = path.resolve(import.meta.dirname, '../../bin/expert-market.js');
+
+/** Runs `expert-market serve` as an operator would, on a free port unless PORT is given. */
+export async function spawnServer(settings) {
+    const child = spawn(process.execPath, [COMMAND, 'serve'], {
+        env: { PORT: '0', RATE_LIMIT_FACTOR: '1000', LOG_LEVEL: 'error', ...settings },
+        stdio: ['ignore', 'pipe', 'inherit'],
+    });
+    const exited = once(child, 'exit');
+    const address = await new Promise((resolve, reject) => {
+        createInterface(child.stdout).on('line', (line) => {
+            const ready = line.match(/ready at (\S+)/);
+            if (ready) resolve(ready[1]);
+            else console.error(line);
+        });
+        exited.then(() => reject(new Error('The server stopped before it was ready')));
+    });
+    return {
+        address,
+        pid: child.pid,
+        port: new URL(address).port,
+        async stop(signal = 'SIGTERM') {
+            child.kill(signal);
+            const [exitCode] = await exited;
+            return exitCode;
+        },
+    };
+}
