@@ -3,6 +3,7 @@ import { createAdapter } from '@socket.io/redis-streams-adapter';
 import { Server } from 'socket.io';
 import { authenticate } from './authGuard.js';
 import { describeFailure } from './errors.js';
+import { personOf } from './viewers.js';
 
 const MAX_EVENT_BYTES = 64 * 1024;
 const roomOf = (userId) => `user:${userId}`;
@@ -64,7 +65,7 @@ export async function openRealtime(ctx) {
     });
 
     await ctx.changes.follow(async (subjects) => {
-        for (const socket of subjects.flatMap(localSockets)) {
+        for (const socket of subjects.map(personOf).flatMap(localSockets)) {
             const viewer = await ctx.viewers.find(socket.claims);
             if (viewer) socket.viewer = viewer;
             else socket.disconnect(true);

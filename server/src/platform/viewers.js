@@ -1,5 +1,11 @@
 import { LRUCache } from 'lru-cache';
 
+const PRIVATE = 'private:';
+
+/** The change-log subject for a change that nobody else may notice, such as a move within a cell. */
+export const privateSubject = (userId) => PRIVATE + userId;
+export const personOf = (subject) => subject.replace(PRIVATE, '');
+
 async function loadViewer(db, id) {
     const user = await db
         .selectFrom('users')
@@ -29,7 +35,9 @@ async function loadViewer(db, id) {
 /** What each request needs to know of its sender, kept in memory until that person changes. */
 export async function openViewers({ db, changes }) {
     const cache = new LRUCache({ max: 20_000 });
-    await changes.follow((subjects) => subjects.forEach((id) => cache.delete(id)));
+    await changes.follow((subjects) =>
+        subjects.forEach((subject) => cache.delete(personOf(subject))),
+    );
 
     function reload(userId) {
         const loading = loadViewer(db, userId);

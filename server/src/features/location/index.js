@@ -1,0 +1,1 @@
+export { publicPoint } from './publicPoint.js';
