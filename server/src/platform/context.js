@@ -8,6 +8,7 @@ import { createLogger } from './logger.js';
 import { createRateLimits } from './rateLimits.js';
 import { openRealtime } from './realtime.js';
 import { createScheduler } from './scheduler.js';
+import { openStorage } from './storage.js';
 import { loadSecret } from './storedValues.js';
 import { createTokens } from './tokens.js';
 import { openViewers } from './viewers.js';
@@ -16,6 +17,7 @@ import { openViewers } from './viewers.js';
 export async function openData(config) {
     await mkdir(config.DATA_DIR, { recursive: true, mode: 0o700 });
     const log = createLogger(config.LOG_LEVEL, config.logDestination);
+    const storage = await openStorage(config);
     const dialect = openDialect(config, log);
     const db = await openDatabase(dialect);
     const changes = await openChangeLog({ db, dialect, log });
@@ -23,8 +25,9 @@ export async function openData(config) {
     async function close() {
         await changes.close();
         await db.destroy();
+        storage.close();
     }
-    return { config, log, dialect, db, changes, secrets, events: createEvents(), close };
+    return { config, log, dialect, db, storage, changes, secrets, events: createEvents(), close };
 }
 
 /** All that a serving process shares between its features. */

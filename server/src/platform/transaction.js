@@ -18,7 +18,7 @@ export async function transaction(ctx, work) {
     if (pending.subjects.size > 0) await ctx.changes.catchUp();
     for (const effect of pending.effects) {
         try {
-            await effect();
+            await effect(ctx);
         } catch (err) {
             ctx.log.error({ err }, 'effect of a committed write failed');
         }
@@ -29,7 +29,7 @@ export async function transaction(ctx, work) {
 /** Call when a write alters a person's pin, card, blocks, rights or sign-ins. */
 export const markChanged = (trx, subject) => pendingByTransaction.get(trx).subjects.add(subject);
 
-/** For what must not happen if the transaction rolls back: socket events, deleting files. */
+/** Runs `effect(ctx)`. For what must not happen if the transaction rolls back: socket events, deleting files. */
 export const afterCommit = (trx, effect) => pendingByTransaction.get(trx).effects.push(effect);
 
 /** A transaction for a creating POST: a repeated Idempotency-Key gets the first result. */

@@ -1,1 +1,5 @@
-export const mediaUrl = (mediaId) => mediaId && `/api/media/${mediaId}`;
+export { allowMediaAccess, ownerIsVisible } from './access.js';
+export { describeMedia, mediaAnswer, mediaUrl, readMedia, thumbnailUrl } from './answers.js';
+export { attachMedia, releaseMedia, replaceMedia } from './attachments.js';
+export { storageKeysOf } from './keys.js';
+export { storeMedia } from './store.js';

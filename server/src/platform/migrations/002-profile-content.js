@@ -18,9 +18,13 @@ export async function up(db) {
         .addColumn('width', 'integer')
         .addColumn('height', 'integer')
         .addColumn('durationMs', 'integer')
+        .addColumn('thumbnailBytes', 'integer')
         .addColumn('attachedAt', 'text')
+        .addColumn('releasedAt', 'text')
         .execute();
     await addIndex(db, 'media', 'ownerId');
+    await addIndex(db, 'media', 'attachedAt', 'createdAt');
+    await addIndex(db, 'media', 'releasedAt');
 
     await createRecords(db, 'services')
         .addColumn('profileId', 'text', childOf('users'))
