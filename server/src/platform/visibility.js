@@ -7,7 +7,8 @@ export const isListed = (eb, users = 'users') =>
 /** For rows already known to be listed, such as those of the map index. */
 export const isBlocked = (viewer, userId) => viewer.blockedIds.has(userId);
 
-const blockBetween = (eb, viewer, users) =>
+/** SQL: the blocks, either way, between `viewer.id` and the joined users row. */
+export const blockBetween = (eb, viewer, users) =>
     eb
         .selectFrom('blocks')
         .select('blockerId')

@@ -1,5 +1,8 @@
+import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
+import { storageKeysOf } from '../features/media/index.js';
+import { isMissingFile } from '../platform/storage.js';
 
 /**
  * Test patterns and tones. clip.mp4 and clip.webm last 2 s and carry location tags; long.mp4 lasts
@@ -32,3 +35,9 @@ export const uploadAudio = (person) => upload(person, 'chat', fixture('voice.m4a
 /** The raw response to a GET of a media `url`. */
 export const fetchMedia = (person, url, headers) =>
     person.send('GET', url.replace(/^\/api/, ''), { headers });
+
+export async function assertFilesDeleted({ storage }, media) {
+    for (const key of storageKeysOf(media)) {
+        await assert.rejects(async () => (await storage.read(key)).destroy(), isMissingFile);
+    }
+}

@@ -1,11 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { isMissingFile } from '../../platform/storage.js';
-import { markChanged, transaction } from '../../platform/transaction.js';
-import { PDF, fetchMedia, uploadDocument, uploadPhoto } from '../../testing/media.js';
+import { transaction } from '../../platform/transaction.js';
+import {
+    PDF,
+    assertFilesDeleted,
+    fetchMedia,
+    uploadDocument,
+    uploadPhoto,
+} from '../../testing/media.js';
+import { addBlock, raiseAccountEvent } from '../../testing/people.js';
 import { PASSWORD, assertRefused, startServer } from '../../testing/server.js';
-import { releaseMedia, storageKeysOf } from './index.js';
+import { releaseMedia } from './index.js';
 
 const server = await startServer();
 const { ctx } = server;
@@ -13,8 +19,7 @@ const stranger = await server.signUp();
 const statusOf = async (person, url, headers) => (await fetchMedia(person, url, headers)).status;
 
 async function assertDeleted(media) {
-    for (const key of storageKeysOf(media))
-        await assert.rejects(ctx.storage.read(key), isMissingFile);
+    await assertFilesDeleted(ctx, media);
     assert.deepEqual(
         await ctx.db.selectFrom('media').selectAll().where('id', '=', media.id).execute(),
         [],
@@ -43,14 +48,7 @@ test('the right to a file is checked again when a browser revalidates it', async
     const { person, avatar } = await personWithAvatar();
     const etag = (await fetchMedia(stranger, avatar.url)).headers.get('etag');
     assert.equal(await statusOf(stranger, avatar.url, { 'if-none-match': etag }), 304);
-    await transaction(ctx, async (trx) => {
-        const block = { blockerId: person.id, blockedId: stranger.id };
-        await trx
-            .insertInto('blocks')
-            .values({ ...block, createdAt: new Date().toISOString() })
-            .execute();
-        markChanged(trx, stranger.id);
-    });
+    await addBlock(ctx, person, stranger);
     assert.equal(await statusOf(stranger, avatar.url, { 'if-none-match': etag }), 403);
 });
 
@@ -154,7 +152,7 @@ test('a release that is rolled back deletes nothing', async () => {
 test('a purge deletes every file of that person', async () => {
     const { person, avatar } = await personWithAvatar();
     const document = await uploadDocument(person, 'verification');
-    await transaction(ctx, (trx) => ctx.events.emit('account:purged', trx, { userId: person.id }));
+    await raiseAccountEvent(ctx, 'account:purged', person);
     await assertDeleted(avatar);
     await assertDeleted(document);
 });

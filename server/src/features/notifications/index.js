@@ -1,0 +1,1 @@
+export { markNotificationsRead, notify } from './rules.js';
