@@ -27,6 +27,7 @@ export const filterQuery = z
         priceMin: queryNumber(amount),
         priceMax: queryNumber(amount),
         currency,
+        unpriced: z.stringbool(),
         ratingMin: queryNumber(z.number().min(1).max(5)),
         distance: queryNumber(z.number().min(MIN_DISTANCE_KM).max(MAX_DISTANCE_KM)),
         years: queryNumber(z.int().min(0).max(MAX_YEARS)),
