@@ -1,0 +1,6 @@
+import { client } from './client';
+
+export const fetchAccount = () => client.get('/me');
+export const changeAccount = (changes) => client.patch('/me', changes);
+export const changeProfile = (changes) => client.patch('/me/profile', changes);
+export const switchExpertMode = (on) => client.put('/me/expert-mode', { on });

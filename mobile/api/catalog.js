@@ -1,0 +1,3 @@
+import { exchange } from './http';
+
+export const fetchCatalog = () => exchange({ url: '/catalog' });

@@ -1,0 +1,1 @@
+export const API_ORIGIN = process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000';

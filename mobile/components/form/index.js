@@ -1,0 +1,3 @@
+export * from './fields';
+export { FormScreen } from './FormScreen';
+export { SubmitButton } from './SubmitButton';

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { describeError } from '../../utils/describeError';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { styles } from './styles/States.styles';
+import { Text } from './Text';
+
+/** `action` holds the props of the button that leads on from here. */
+export function EmptyState({ icon = 'search', title, hint, action, children }) {
+    return (
+        <View style={styles.state}>
+            <View style={styles.iconDisc}>
+                <Icon name={icon} size={32} color="primary" />
+            </View>
+            <Text variant="heading" style={styles.words}>
+                {title}
+            </Text>
+            {hint && <Text style={styles.words}>{hint}</Text>}
+            {action && <Button variant="tinted" style={styles.action} {...action} />}
+            {children}
+        </View>
+    );
+}
+
+export const isGone = (error) => error?.code === 'NOT_FOUND' || error?.code === 'FORBIDDEN';
+
+export function ErrorState({ error, onRetry }) {
+    const { t } = useTranslation();
+    const hint = describeError(error);
+    if (isGone(error)) return <EmptyState icon="eye-off" title={t('states.gone')} hint={hint} />;
+    const isOffline = error.code === 'OFFLINE';
+    return (
+        <EmptyState
+            icon={isOffline ? 'cloud-offline' : 'alert-circle'}
+            title={isOffline ? t('states.offline') : t('states.failed')}
+            hint={hint}
+            action={{ label: t('actions.retry'), icon: 'refresh', onPress: () => onRetry() }}
+        />
+    );
+}
+
+export function Skeleton({ rows = 4 }) {
+    const { t } = useTranslation();
+    return (
+        <View
+            accessible
+            role="progressbar"
+            aria-label={t('states.loading')}
+            style={styles.skeleton}
+        >
+            {Array.from({ length: rows }, (_, index) => (
+                <View key={index} style={styles.skeletonCard}>
+                    <View style={styles.skeletonDisc} />
+                    <View style={styles.skeletonLines}>
+                        <View style={[styles.skeletonBar, styles.shortBar]} />
+                        <View style={styles.skeletonBar} />
+                    </View>
+                </View>
+            ))}
+        </View>
+    );
+}
+
+/** Draws `children(data)`, cached data too, or else the loading, offline or error state. */
+export function Loaded({ query: { data, error, refetch }, children }) {
+    if (data !== undefined && !isGone(error)) return children(data);
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />;
+}

@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { centered, colors, radius, row, space } from '../../../constants/theme';
+
+export const styles = StyleSheet.create({
+    tag: {
+        ...row,
+        alignSelf: 'flex-start',
+        maxWidth: '100%',
+        gap: space.xs,
+        paddingHorizontal: space.sm,
+        paddingVertical: 2,
+        borderRadius: radius.tag,
+    },
+    tagText: { flexShrink: 1 },
+    count: {
+        ...centered,
+        minWidth: 20,
+        height: 20,
+        paddingHorizontal: 5,
+        borderRadius: radius.pill,
+        backgroundColor: colors.primary,
+    },
+    urgent: { backgroundColor: colors.danger },
+    rating: { ...row, gap: space.xs },
+});

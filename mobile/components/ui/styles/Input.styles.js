@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, row, space, type } from '../../../constants/theme';
+
+export const styles = StyleSheet.create({
+    labelled: { gap: space.xs },
+    box: {
+        ...row,
+        borderRadius: radius.field,
+        borderWidth: 1,
+        borderColor: colors.edge,
+        backgroundColor: colors.field,
+    },
+    focused: {
+        borderColor: colors.primary,
+        backgroundColor: colors.white,
+        boxShadow: `0 0 0 1px ${colors.primary}`,
+    },
+    invalid: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
+    icon: { marginLeft: space.md },
+    input: {
+        ...type.input,
+        flex: 1,
+        minWidth: 0,
+        minHeight: 48,
+        paddingHorizontal: space.md,
+        paddingVertical: space.sm,
+        outlineWidth: 0,
+        outlineStyle: 'solid',
+    },
+    multiline: { minHeight: 110, textAlignVertical: 'top' },
+});

@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { radius, row, space } from '../../../constants/theme';
+
+export const styles = StyleSheet.create({
+    notice: { ...row, gap: space.sm, padding: space.md, borderRadius: radius.field },
+    message: { flex: 1 },
+});

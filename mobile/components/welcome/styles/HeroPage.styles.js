@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, shadows, space } from '../../../constants/theme';
+
+export const styles = StyleSheet.create({
+    page: { flex: 1, backgroundColor: colors.navy },
+    backdrop: StyleSheet.absoluteFillObject,
+    content: {
+        flexGrow: 1,
+        maxWidth: 480,
+        gap: space.md,
+        paddingTop: space.xxl,
+        paddingBottom: space.xxl,
+    },
+    logo: { width: 44, height: 44 },
+    words: { flexGrow: 1, justifyContent: 'flex-end', gap: space.xs, paddingTop: space.sm },
+    title: { fontSize: 30, lineHeight: 38 },
+    card: {
+        ...shadows.floating,
+        gap: space.md,
+        padding: space.xl,
+        borderRadius: radius.hero,
+        backgroundColor: colors.white,
+    },
+});

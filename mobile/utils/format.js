@@ -1,0 +1,60 @@
+import { shownRating } from '@expert-market/domain/profiles';
+import dayjs from 'dayjs';
+import 'dayjs/locale/fr';
+import 'dayjs/locale/sw';
+import relativeTime from 'dayjs/plugin/relativeTime';
+import i18n from '../locales/i18n';
+
+dayjs.extend(relativeTime);
+
+const numberFormats = new Map();
+
+function formatNumber(language, value, options) {
+    const key = language + JSON.stringify(options);
+    if (!numberFormats.has(key)) numberFormats.set(key, new Intl.NumberFormat(language, options));
+    // French groups digits with U+202F, which Space Mono lacks.
+    return numberFormats.get(key).format(value).replaceAll('\u202f', '\u00a0');
+}
+
+const decimals = (count) => ({ minimumFractionDigits: count, maximumFractionDigits: count });
+
+function createFormatter(language) {
+    const t = i18n.getFixedT(language);
+    const moment = (time) => dayjs(time).locale(language);
+    const cents = (value) => decimals(Number.isInteger(value) ? 0 : 2);
+    const money = (value, currency) =>
+        formatNumber(language, value, { style: 'currency', currency, ...cents(value) });
+
+    return {
+        money,
+        number: (value) => formatNumber(language, value, { maximumFractionDigits: 2 }),
+        rating: (average) => formatNumber(language, shownRating(average), decimals(1)),
+        distance: (km) => `${formatNumber(language, km, { maximumFractionDigits: 1 })}\u00a0km`,
+        age: (time) => moment(Math.min(dayjs(time), Date.now())).fromNow(),
+        date: (time) => moment(time).format('D MMM YYYY'),
+        time: (time) => moment(time).format('HH:mm'),
+        /** Either bound may be null; with both null the result is null. */
+        priceRange(min, max, currency) {
+            if ((min ?? max ?? null) === null) return null;
+            if (min === max) return money(min, currency);
+            if ((max ?? null) === null) return t('price.from', { price: money(min, currency) });
+            if ((min ?? null) === null) return t('price.upTo', { price: money(max, currency) });
+            const bare = (value) => formatNumber(language, value, cents(value));
+            const leadsWithDigit = /^\d/.test(money(min, currency));
+            return leadsWithDigit
+                ? `${bare(min)}–${money(max, currency)}`
+                : `${money(min, currency)}–${bare(max)}`;
+        },
+        /** Activity is published by the day, in UTC. */
+        lastActive(time) {
+            const days = Math.floor((Date.now() - Date.parse(time)) / 86_400_000);
+            if (days < 1) return t('active.today');
+            if (days < 7) return t('active.thisWeek');
+            return days < 31 ? t('active.thisMonth') : t('active.earlier');
+        },
+    };
+}
+
+const formatters = {};
+
+export const formatterFor = (language) => (formatters[language] ??= createFormatter(language));
