@@ -1,21 +1,48 @@
 #!/usr/bin/env node
-import { program } from 'commander';
-import { OperatorError, readConfig } from '../src/platform/config.js';
+import { InvalidArgumentError, program } from 'commander';
+import manifest from '../../package.json' with { type: 'json' };
+import { runCommand } from '../src/commands/failures.js';
 
-program.name('expert-market').description('Runs and looks after an Expert Market server.');
+const MAX_SEEDED_EXPERTS = 10_000_000;
+
+const SETTINGS_HELP = `
+Settings come from the environment. The main ones:
+  HOST, PORT     where to serve (127.0.0.1, 3000)
+  DATA_DIR       folder of the SQLite database and the media files (./data)
+  DATABASE_URL   postgres://… to use PostgreSQL instead
+  REDIS_URL      redis://… when several servers share the work
+All are listed in docs/operating.md.`;
+
+/** An action that loads its module only when run, and prints what it returns. */
+const from =
+    (module, name) =>
+    async (...args) => {
+        const commands = await import(`../src/commands/${module}.js`);
+        console.log(await commands[name](...args));
+    };
+
+function parseCount(typed) {
+    const count = /^(\d+|\d{1,3}([, _]\d{3})+)$/.test(typed) && Number(typed.replace(/\D/g, ''));
+    if (count && count <= MAX_SEEDED_EXPERTS) return count;
+    throw new InvalidArgumentError(`Give a whole number from 1 to ${MAX_SEEDED_EXPERTS}.`);
+}
+
+program
+    .name('expert-market')
+    .description('Runs and looks after an Expert Market server.')
+    .version(manifest.version)
+    .addHelpText('after', SETTINGS_HELP);
 
 program
     .command('serve')
     .description('migrate the database, then serve the API, the sockets and the web app')
-    .action(async () => {
-        const { serve } = await import('../src/commands/serve.js');
-        const { address } = await serve(readConfig(process.env));
-        console.log(`Expert Market is ready at ${address}`);
-    });
+    .action(from('serve', 'serveFromSettings'));
 
-try {
-    await program.parseAsync();
-} catch (error) {
-    if (!(error instanceof OperatorError)) throw error;
-    program.error(error.message);
-}
+program
+    .command('seed')
+    .description('fill an empty database with sample experts, round real cities by population')
+    .requiredOption('--experts <count>', 'how many', parseCount)
+    .option('--seed <text>', 'the same seed gives the same people', '1')
+    .action(from('seed', 'seed'));
+
+await runCommand(() => program.parseAsync());

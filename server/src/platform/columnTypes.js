@@ -12,15 +12,15 @@ const FLAGS = [
 ];
 const JSON_VALUES = ['titles', 'categories', 'photoIds', 'mutedNotifications', 'json'];
 
-const store = (value) => (typeof value === 'boolean' ? Number(value) : value);
+export const storedForm = (value) => (typeof value === 'boolean' ? Number(value) : value);
 
 class FlagsAsNumbers extends OperationNodeTransformer {
     transformValue(node) {
-        return { ...node, value: store(node.value) };
+        return { ...node, value: storedForm(node.value) };
     }
 
     transformPrimitiveValueList(node) {
-        return { ...node, values: node.values.map(store) };
+        return { ...node, values: node.values.map(storedForm) };
     }
 }
 

@@ -3,8 +3,14 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { PostgresDialect, SqliteAdapter, SqliteDialect, sql } from 'kysely';
 import pg from 'pg';
+import { storedForm } from './columnTypes.js';
 
 const CHANGE_LOG_LOCK = 7001;
+const BULK_CACHE_KIB = 512 * 1024;
+const ROWS_PER_FETCH = 2000;
+
+const blankRow = (columns) => Object.fromEntries(columns.map((column) => [column, null]));
+const rowsOf = async (query, db) => (await query.execute(db)).rows;
 
 // SQLite can roll back schema changes, so a killed migration need not leave half a schema.
 class AtomicMigrationsDialect extends SqliteDialect {
@@ -31,6 +37,30 @@ function sqlite({ DATA_DIR }) {
         // Writers already take turns.
         lockRows: (query) => query,
         orderCommits: async () => {},
+        /** Bulk insert, inside a transaction, of rows that all have the same columns. */
+        async insertRows(trx, table, rows) {
+            if (rows.length === 0) return;
+            database.pragma(`cache_size = -${BULK_CACHE_KIB}`);
+            // One statement run many times is several times faster than one with many rows.
+            const columns = Object.keys(rows[0]);
+            const insert = database.prepare(
+                trx.insertInto(table).values(blankRow(columns)).compile().sql,
+            );
+            for (const row of rows) insert.run(columns.map((column) => storedForm(row[column])));
+        },
+        /** Until `rollback`, the connection sees the database as it is now, and blocks no writer. */
+        beginSnapshot: (connection) => sql`begin deferred`.execute(connection),
+        async *readAllRows(_connection, table) {
+            yield* database.prepare(`select * from "${table}"`).iterate();
+        },
+        listReferences: (db) =>
+            rowsOf(
+                sql`select name as child, "table" as parent
+                    from sqlite_schema, pragma_foreign_key_list(name) where type = 'table'`,
+                db,
+            ),
+        // Its counter follows inserted keys by itself.
+        resumeSerialKey: async () => {},
     };
 }
 
@@ -49,6 +79,39 @@ function postgres({ DATABASE_URL }, log) {
         lockRows: (query) => query.forNoKeyUpdate(),
         // Without this a later sequence number can commit first, and a reader skips the earlier.
         orderCommits: (trx) => sql`select pg_advisory_xact_lock(${CHANGE_LOG_LOCK})`.execute(trx),
+        async insertRows(trx, table, rows) {
+            if (rows.length === 0) return;
+            const columns = sql.join(Object.keys(rows[0]).map((column) => sql.id(column)));
+            const json = JSON.stringify(rows, (_, value) => storedForm(value));
+            await sql`insert into ${sql.id(table)} (${columns}) select ${columns}
+                from json_populate_recordset(null::${sql.id(table)}, ${json})`.execute(trx);
+        },
+        beginSnapshot: (connection) =>
+            sql`begin isolation level repeatable read read only`.execute(connection),
+        async *readAllRows(connection, table) {
+            await sql`declare all_rows cursor for select * from ${sql.id(table)}`.execute(
+                connection,
+            );
+            let rows;
+            do {
+                rows = await rowsOf(
+                    sql`fetch ${sql.lit(ROWS_PER_FETCH)} from all_rows`,
+                    connection,
+                );
+                yield* rows;
+            } while (rows.length > 0);
+            await sql`close all_rows`.execute(connection);
+        },
+        listReferences: (db) =>
+            rowsOf(
+                sql`select child.relname as child, parent.relname as parent from pg_constraint
+                    join pg_class child on child.oid = conrelid
+                    join pg_class parent on parent.oid = confrelid`,
+                db,
+            ),
+        resumeSerialKey: (trx, table, column) =>
+            sql`select setval(pg_get_serial_sequence(quote_ident(${table}), ${column}),
+                max(${sql.id(column)})) from ${sql.id(table)}`.execute(trx),
     };
 }
 

@@ -6,7 +6,7 @@ const PRIVATE = 'private:';
 export const privateSubject = (userId) => PRIVATE + userId;
 export const personOf = (subject) => subject.replace(PRIVATE, '');
 
-async function loadViewer(db, id) {
+export async function loadViewer(db, id) {
     const user = await db
         .selectFrom('users')
         .innerJoin('profiles', 'profiles.userId', 'users.id')

@@ -4,6 +4,7 @@ export {
     createAccount,
     emailSubject,
     findBySubject,
+    hasPeople,
     readAccount,
     startOfToday,
 } from './queries.js';

@@ -12,6 +12,9 @@ export const findBySubject = (db, authSubject) =>
         .where('authSubject', '=', authSubject)
         .executeTakeFirst();
 
+export const hasPeople = async (db) =>
+    (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) !== undefined;
+
 /** Adds a user and their empty profile. Gives the id, or undefined if the subject is taken. */
 export async function createAccount(trx, fields) {
     const createdAt = new Date().toISOString();

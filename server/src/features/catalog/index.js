@@ -8,6 +8,10 @@ export const CATALOG_SUBJECT = 'catalog';
 
 export const currencyOfCountry = (countryCode) => bundled.byCountry[countryCode] ?? 'USD';
 
+export const readRates = async (db) => (await readStoredValue(db, 'rates')) ?? bundled.rates;
+
+export const readAddedCategories = async (db) => (await readStoredValue(db, 'categories')) ?? [];
+
 /** Categories and exchange rates, kept current as the operator changes them. */
 export async function openCatalog({ db, changes }) {
     const catalog = {
@@ -24,8 +28,8 @@ export async function openCatalog({ db, changes }) {
     };
 
     async function load() {
-        const added = (await readStoredValue(db, 'categories')) ?? [];
-        catalog.rates = (await readStoredValue(db, 'rates')) ?? bundled.rates;
+        const added = await readAddedCategories(db);
+        catalog.rates = await readRates(db);
         catalog.categories = [...BUILT_IN_CATEGORIES, ...added];
     }
 

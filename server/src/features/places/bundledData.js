@@ -20,15 +20,3 @@ export const placeTable = onFirstUse(PLACES_FILE);
 
 /** `keys` is every name in sorted order; beside it, `entries` holds row * 2 + (1 if not its own). */
 export const nameTable = onFirstUse(NAMES_FILE);
-
-/** The first position in a sorted list whose value is not below `value`. */
-export function firstAtLeast(sorted, value, end = sorted.length) {
-    let low = 0;
-    let high = end;
-    while (low < high) {
-        const middle = (low + high) >>> 1;
-        if (sorted[middle] < value) low = middle + 1;
-        else high = middle;
-    }
-    return low;
-}

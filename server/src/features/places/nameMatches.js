@@ -1,4 +1,5 @@
-import { firstAtLeast, nameTable } from './bundledData.js';
+import { firstAtLeast } from '../../platform/sortedLists.js';
+import { nameTable } from './bundledData.js';
 
 const AFTER_EVERY_LETTER = '\uffff';
 const LATIN_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];

@@ -1,5 +1,6 @@
 import { haversineKm } from '@expert-market/domain/geo';
-import { STEPS_PER_DEGREE, firstAtLeast, placeTable } from './bundledData.js';
+import { firstAtLeast } from '../../platform/sortedLists.js';
+import { STEPS_PER_DEGREE, placeTable } from './bundledData.js';
 
 const KM_PER_STEP = haversineKm(0, 0, 1, 0) / STEPS_PER_DEGREE;
 
