@@ -1,3 +1,3 @@
 export { createRandom } from './random.js';
-export { seedExperts } from './seed.js';
+export { cityPicker, seedExperts } from './seed.js';
 export { fillSampleWorld } from './world.js';

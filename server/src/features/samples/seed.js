@@ -17,7 +17,7 @@ export async function savePeople({ dialect }, trx, rows) {
     for (const { id } of rows.users) markChanged(trx, id);
 }
 
-function cityPicker(random) {
+export function cityPicker(random) {
     const cities = citiesAbove(SMALLEST_CITY);
     let total = 0;
     const runningTotals = cities.map((city) => (total += city.population));
