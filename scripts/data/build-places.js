@@ -8,6 +8,7 @@ import {
     STEPS_PER_DEGREE,
 } from '../../server/src/features/places/bundledData.js';
 import { keysOfName } from '../../server/src/features/places/nameKeys.js';
+import regionNames from './region-names.json' with { type: 'json' };
 import { requireFromSources } from './sources.js';
 
 const CREDIT = 'Places: GeoNames (geonames.org), CC BY 4.0. Filtered and reformatted.';
@@ -27,7 +28,7 @@ function readCities() {
         return {
             id: Number(fields[0]),
             name: fields[1],
-            ownNames: [fields[1], fields[2]],
+            ownNames: [fields[1], fields[2], fields[1].replace(/ City$/, '')],
             otherNames: fields[3].split(','),
             lat: Math.round(fields[4] * STEPS_PER_DEGREE),
             lng: Math.round(fields[5] * STEPS_PER_DEGREE),
@@ -57,7 +58,8 @@ function describeRegions(cities) {
         if (regions.has(code)) continue;
         const name = names.get(code) ?? null;
         const ownNames = name ? [name, name.replace(KINDS_OF_REGION, '')] : [];
-        regions.set(code, { ...city, id: code, name, ownNames, otherNames: [] });
+        const otherNames = regionNames[code] ?? [];
+        regions.set(code, { ...city, id: code, name, ownNames, otherNames });
     }
     return [...regions.values()];
 }

@@ -21,11 +21,11 @@ const WEIGHTS = {
     otherNameTypo: 0.1,
     // "San Jose" is one city before it is a town called San in a region that starts with Jose.
     unfinishedArea: 0.02,
-    region: 0.08,
+    region: 0.15,
 };
 
-// Beside a name that matches as typed, a correction is offered only for a far larger place.
-const TYPO_POPULATION_RATIO = 20;
+// Beside a whole name that matches as typed, a correction is offered only for a far larger place.
+const TYPO_POPULATION_RATIO = 5;
 
 function createRanking() {
     const { population, cityCount } = placeTable();
@@ -74,13 +74,21 @@ const readingsOf = (words) =>
         }));
     });
 
+/** Gives the population of the largest place whose whole name was typed. */
 function addAsTyped(ranking, { key, areaWeight, mayContinue }) {
+    const { population } = placeTable();
+    let largest = 0;
     forEachName(key, (row, isWhole, isOwn) => {
         const inArea = (isWhole || mayContinue) && areaWeight(row);
         if (!inArea) return;
-        if (isWhole) ranking.add(row, inArea * (isOwn ? WEIGHTS.ownName : WEIGHTS.otherName));
-        else ranking.add(row, inArea * (isOwn ? WEIGHTS.ownStart : WEIGHTS.otherStart));
+        if (isWhole) {
+            ranking.add(row, inArea * (isOwn ? WEIGHTS.ownName : WEIGHTS.otherName));
+            if (inArea === 1) largest = Math.max(largest, population[row]);
+        } else {
+            ranking.add(row, inArea * (isOwn ? WEIGHTS.ownStart : WEIGHTS.otherStart));
+        }
     });
+    return largest;
 }
 
 function addCorrected(ranking, { key, areaWeight }, minPopulation) {
@@ -90,6 +98,8 @@ function addCorrected(ranking, { key, areaWeight }, minPopulation) {
     for (const correction of correctionsOf(key)) {
         forEachName(correction, (row, isWhole, isOwn) => {
             if (population[row] < minPopulation || !(isWhole || mayContinue)) return;
+            // A slip in part of a foreign spelling would match almost anything.
+            if (!isOwn && (!isWhole || minPopulation > 0)) return;
             const weight =
                 areaWeight(row) *
                 (isWhole ? WEIGHTS.typo : WEIGHTS.unfinishedTypo) *
@@ -116,10 +126,8 @@ export function searchPlaces(typed) {
     const words = nameWords(typed);
     const readings = readingsOf(words);
     const ranking = createRanking();
-    for (const reading of readings) addAsTyped(ranking, reading);
+    const largest = Math.max(0, ...readings.map((reading) => addAsTyped(ranking, reading)));
     addCitiesOfCountry(ranking, words.join(''));
-
-    const largest = Math.max(0, ...ranking.rows().map((row) => placeTable().population[row]));
     for (const reading of readings) {
         addCorrected(ranking, reading, largest * TYPO_POPULATION_RATIO);
     }
