@@ -45,4 +45,46 @@ program
     .option('--seed <text>', 'the same seed gives the same people', '1')
     .action(from('seed', 'seed'));
 
+const moderator = program.command('moderator').description('choose who moderates');
+moderator
+    .command('add <email>')
+    .description('make a moderator, also while serving; an account id will do for the email')
+    .action(from('moderators', 'addModerator'));
+moderator
+    .command('remove <email>')
+    .description('take the right away again')
+    .action(from('moderators', 'removeModerator'));
+moderator
+    .command('list')
+    .description('show who they are')
+    .action(from('moderators', 'listModerators'));
+
+program
+    .command('category')
+    .description('extend the list of categories')
+    .command('add <key>')
+    .description('add a category, such as farming, or correct one that you added')
+    .requiredOption('--en <label>', 'English label')
+    .option('--fr <label>', 'French label (default: the English one)')
+    .option('--sw <label>', 'Swahili label (default: the English one)')
+    .option('--icon <name>', 'an Ionicons name')
+    .action(from('categories', 'addCategory'));
+
+program
+    .command('rates')
+    .description('keep the exchange rates current')
+    .command('import <file>')
+    .description('read a JSON file like {"date": "2027-01-31", "perUsd": {"KES": 129.5}}')
+    .action(from('rates', 'importRates'));
+
+program
+    .command('backup <file>')
+    .description('write the database and the media to a new .tar.gz file, also while serving')
+    .action(from('backup', 'backUp'));
+
+program
+    .command('restore <file>')
+    .description('load a backup into an empty database of either kind, with no server running')
+    .action(from('restore', 'restore'));
+
 await runCommand(() => program.parseAsync());

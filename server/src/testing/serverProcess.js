@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -6,8 +6,8 @@ import { createInterface } from 'node:readline';
 export const COMMAND = path.resolve(import.meta.dirname, '../../bin/expert-market.js');
 
 /** Runs `expert-market serve` as an operator would, on a free port unless PORT is given. */
-export async function spawnServer(settings) {
-    const child = spawn(process.execPath, [COMMAND, 'serve'], {
+export async function spawnServer(settings, args = [COMMAND, 'serve']) {
+    const child = spawn(process.execPath, args, {
         env: { PORT: '0', RATE_LIMIT_FACTOR: '1000', LOG_LEVEL: 'error', ...settings },
         stdio: ['ignore', 'pipe', 'inherit'],
     });
@@ -31,3 +31,11 @@ export async function spawnServer(settings) {
         },
     };
 }
+
+/** Runs one of the operator's commands to its end. Gives its exit code and all that it printed. */
+export const operate = (settings, ...args) =>
+    new Promise((resolve) => {
+        execFile(process.execPath, [COMMAND, ...args], { env: settings }, (error, stdout, stderr) =>
+            resolve({ exitCode: error?.code ?? 0, output: stderr + stdout }),
+        );
+    });
