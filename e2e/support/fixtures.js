@@ -25,11 +25,14 @@ export const test = base.extend({
     /** Extra environment for the server: `test.use({ settings })`. */
     settings: [{}, { option: true }],
 
+    /** The script that starts the server, if not `expert-market serve`. */
+    script: [undefined, { option: true }],
+
     /** A real server on an empty store. `signUp` makes a person in Nairobi, with an API client. */
-    async server({ settings }, use) {
+    async server({ settings, script }, use) {
         const store = await createDataStore();
-        const env = { ...store.settings, ...settings };
-        let running = await spawnServer(env);
+        const env = { ...store.settings, SAMPLE_DIR: store.settings.DATA_DIR, ...settings };
+        let running = await spawnServer(env, script && [script]);
         const { address, port } = running;
         const sockets = [];
         await use({
@@ -37,7 +40,8 @@ export const test = base.extend({
             env,
             signUp: (person) => signUpAt(address, { at: NAIROBI, ...person }, sockets),
             stop: (signal) => running.stop(signal),
-            start: async () => (running = await spawnServer({ ...env, PORT: port })),
+            start: async () =>
+                (running = await spawnServer({ ...env, PORT: port }, script && [script])),
         });
         sockets.forEach((socket) => socket.close());
         await running.stop('SIGKILL');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { logIn, register } from '../../api/auth';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { SubmitButton, TextField } from '../form';
+import { SampleAccounts } from '../samples/SampleAccounts';
 import { Button, LanguagePicker } from '../ui';
 import { HeroPage } from './HeroPage';
 
@@ -28,6 +29,7 @@ export function WelcomeScreen() {
             subtitle={t('welcome.tagline')}
             above={<LanguagePicker />}
         >
+            <SampleAccounts />
             <TextField
                 form={form}
                 name="email"

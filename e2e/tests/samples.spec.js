@@ -1,0 +1,28 @@
+import path from 'node:path';
+import { expect, test } from '../support/fixtures.js';
+
+const LABEL = 'Sample world: these people are invented';
+
+test('a real server shows no sample label and no one-tap accounts', async ({ open }) => {
+    const page = await open(null);
+    await page.reload({ waitUntil: 'networkidle' });
+    await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
+    await expect(page.getByText(/sample/i)).toHaveCount(0);
+});
+
+test.describe('the sample world', () => {
+    test.use({ script: path.resolve(import.meta.dirname, '../../scripts/serve-samples.js') });
+
+    test('is labelled, and one tap signs in even after a restart', async ({ open, server }) => {
+        const page = await open(null);
+        await expect(page.getByText(LABEL)).toBeVisible();
+        const client = page.getByRole('button', { name: 'Client, Amina Otieno' });
+        await expect(client).toBeVisible();
+
+        await server.stop();
+        await server.start();
+        await client.click();
+        await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
+        await expect(page.getByText(LABEL)).toBeVisible();
+    });
+});
