@@ -1,8 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
-
-const BROWSERS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
-const onPath = BROWSERS.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+import { findBrowser } from '../scripts/lib/browser.js';
 
 export default defineConfig({
     testDir: 'tests',
@@ -15,7 +12,7 @@ export default defineConfig({
     use: {
         actionTimeout: 30_000,
         launchOptions: {
-            executablePath: process.env.CHROME_PATH ?? onPath,
+            executablePath: findBrowser(),
             args: [
                 '--disable-quic',
                 // The map needs WebGL and voice messages a microphone, also where there is neither.
