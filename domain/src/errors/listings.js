@@ -1,1 +1,6 @@
-export default {};
+export default {
+    ALREADY_APPLIED: 409,
+    JOB_CLOSED: 409,
+    OWN_JOB: 403,
+    APPLICATION_WITHDRAWN: 409,
+};

@@ -23,7 +23,7 @@ export function toPage(rows, positionOf) {
     };
 }
 
-const timeAndId = z.tuple([timestamp, id]);
+export const timeAndId = z.tuple([timestamp, id]);
 
 /** Pages by position, not by offset, so rows added meanwhile cause no repeats or gaps. */
 export async function newestFirst(query, page, [timeColumn, idColumn]) {

@@ -30,6 +30,7 @@ export async function up(db) {
         .addColumn('deletedAt', 'text')
         .execute();
     await addIndex(db, 'jobs', 'posterId', 'createdAt', 'id');
+    await addIndex(db, 'jobs', 'createdAt', 'id');
 
     await createRecords(db, 'applications')
         .addColumn('jobId', 'text', childOf('jobs'))
@@ -40,6 +41,7 @@ export async function up(db) {
         .execute();
     await addUniqueIndex(db, 'applications', 'jobId', 'applicantId');
     await addIndex(db, 'applications', 'applicantId', 'createdAt', 'id');
+    await addIndex(db, 'applications', 'jobId', 'createdAt', 'id');
 
     await createRecords(db, 'showcaseItems')
         .addColumn('ownerId', 'text', childOf('users'))
@@ -54,4 +56,5 @@ export async function up(db) {
         .addColumn('hiddenAt', 'text')
         .execute();
     await addIndex(db, 'showcaseItems', 'ownerId', 'createdAt', 'id');
+    await addIndex(db, 'showcaseItems', 'createdAt', 'id');
 }
