@@ -65,3 +65,15 @@ export const pageQuery = z.object({ page: z.string().max(500).optional() });
 export const listOf = (item) => z.object({ items: z.array(item), nextPage: z.string().nullable() });
 
 export const isOrdered = (min, max) => (min ?? 0) <= (max ?? Infinity);
+
+const isBbox = (sides) =>
+    sides.length === 4 &&
+    sides.every((side, at) => Math.abs(side) <= (at % 2 ? 90 : 180)) &&
+    sides[1] <= sides[3];
+
+/** Reads `west,south,east,north`. */
+export const bboxText = z
+    .string()
+    .max(200)
+    .transform((text) => text.split(',').map((side) => (side.trim() ? Number(side) : NaN)))
+    .refine(isBbox, 'INVALID');

@@ -18,6 +18,21 @@ function formatNumber(language, value, options) {
 
 const decimals = (count) => ({ minimumFractionDigits: count, maximumFractionDigits: count });
 
+const MAGNITUDES = [
+    [1e9, 'G'],
+    [1e6, 'M'],
+    [1e3, 'k'],
+];
+
+// Hermes has no compact notation on iOS.
+function formatShort(language, value, options) {
+    const near = value < 1000 ? value : Number(value.toPrecision(2));
+    const [unit, suffix] = MAGNITUDES.find(([size]) => near >= size) ?? [1, ''];
+    const digits = decimals(Number.isInteger(near / unit) ? 0 : suffix ? 1 : 2);
+    const text = formatNumber(language, near / unit, { ...options, ...digits });
+    return text.replace(/\d(?!.*\d)/, `$&${suffix}`);
+}
+
 function createFormatter(language) {
     const t = i18n.getFixedT(language);
     const moment = (time) => dayjs(time).locale(language);
@@ -30,6 +45,12 @@ function createFormatter(language) {
         number: (value) => formatNumber(language, value, { maximumFractionDigits: 2 }),
         rating: (average) => formatNumber(language, shownRating(average), decimals(1)),
         distance: (km) => `${formatNumber(language, km, { maximumFractionDigits: 1 })}\u00a0km`,
+        /** A round length on a map, in metres when it is under a kilometre. */
+        length: (km) =>
+            `${formatNumber(language, km < 1 ? km * 1000 : km, decimals(0))}\u00a0${km < 1 ? 'm' : 'km'}`,
+        shortNumber: (value) => formatShort(language, value),
+        shortMoney: (value, currency) =>
+            formatShort(language, value, { style: 'currency', currency }),
         age: (time) => moment(Math.min(dayjs(time), Date.now())).fromNow(),
         date: (time) => moment(time).format('D MMM YYYY'),
         time: (time) => moment(time).format('HH:mm'),

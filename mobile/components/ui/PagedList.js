@@ -15,9 +15,18 @@ function NextPage({ query }) {
 }
 
 /** A list from `usePagedQuery` with all its states. `empty` holds the props of its EmptyState. */
-export function PagedList({ query, renderItem, empty, header, contentContainerStyle, ...props }) {
+export function PagedList({
+    query,
+    renderItem,
+    empty,
+    header,
+    contentContainerStyle,
+    listRef,
+    ...props
+}) {
     const { t } = useTranslation();
-    const list = useRef(null);
+    const ownRef = useRef(null);
+    const list = listRef ?? ownRef;
     const [isPulled, setPulled] = useState(false);
     const [isFarDown, setFarDown] = useState(false);
 

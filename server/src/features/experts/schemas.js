@@ -1,5 +1,6 @@
 import { SORTS } from '@expert-market/domain/expertOrder';
 import {
+    bboxText,
     id,
     latitude,
     listOf,
@@ -13,17 +14,6 @@ import { CLEARED } from '@expert-market/domain/filterRules';
 import * as z from 'zod';
 
 const bbox = z.tuple([longitude, latitude, longitude, latitude]);
-
-const isBbox = (sides) =>
-    sides.length === 4 &&
-    sides.every((side, at) => Math.abs(side) <= (at % 2 ? 90 : 180)) &&
-    sides[1] <= sides[3];
-
-const bboxText = z
-    .string()
-    .max(200)
-    .transform((text) => text.split(',').map((side) => (side.trim() ? Number(side) : NaN)))
-    .refine(isBbox, 'INVALID');
 
 const listing = (sorts) => ({ ...pageQuery.shape, sort: z.enum(sorts).optional() });
 

@@ -2,6 +2,7 @@ import { invalidField } from '@expert-market/domain/errors';
 import { getPlace } from './places.js';
 
 export { countryName } from './countries.js';
+export { citiesAcross } from './inView.js';
 export { citiesAbove, getPlace, nearestPlace } from './places.js';
 
 /** The place that a request names in its `placeId`. */

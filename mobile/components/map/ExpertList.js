@@ -1,0 +1,144 @@
+import { SORTS, sortExperts } from '@expert-market/domain/expertOrder';
+import { shownDistanceKm } from '@expert-market/domain/geo';
+import { useDeferredValue, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useIsOffline } from '../../stores/connection';
+import { leaveGroup, setSort, useMapView } from '../../stores/mapView';
+import { useUser } from '../../stores/session';
+import { ExpertCard } from '../experts/ExpertCard';
+import { Chip, ChoiceChips, Notice, PagedList } from '../ui';
+import { EmptyView } from './EmptyView';
+import { useExpertsInView } from './hooks/useExpertsInView';
+import { useShownMarkers } from './hooks/useLiveMarkers';
+import { styles } from './styles/ExpertList.styles';
+
+/** The saved pins, in the shape of a list that has been fetched whole. */
+function useSavedList(sort) {
+    const { matches, clusters } = useShownMarkers();
+    const { rates } = useCatalog();
+    const { lat, lng } = useUser();
+    const items = sortExperts(matches, sort, { rates, lat, lng }).map((pin) => ({
+        ...pin,
+        distanceKm: shownDistanceKm({ lat, lng }, pin),
+    }));
+    const nothing = () => {};
+    return {
+        data: items,
+        items,
+        loadMore: nothing,
+        refetch: nothing,
+        hasGroups: clusters.length > 0,
+    };
+}
+
+function Cards({ query, onPick, ...props }) {
+    const list = useRef(null);
+    const selectedId = useMapView((view) => view.selected?.id);
+    const currency = useMapView((view) => view.filters.currency);
+    const shown = useDeferredValue(query);
+    const selectedAt = shown.items.findIndex(({ id }) => id === selectedId);
+
+    useEffect(() => {
+        if (selectedAt >= 0) list.current?.scrollToIndex({ index: selectedAt, viewPosition: 0.5 });
+    }, [selectedAt]);
+
+    function scrollNear({ index, averageItemLength }) {
+        list.current.scrollToOffset({ offset: index * averageItemLength });
+    }
+
+    return (
+        <PagedList
+            listRef={list}
+            query={shown}
+            extraData={selectedId}
+            initialNumToRender={5}
+            maxToRenderPerBatch={4}
+            contentContainerStyle={styles.cards}
+            onScrollToIndexFailed={scrollNear}
+            renderItem={(expert) => (
+                <ExpertCard
+                    expert={expert}
+                    currency={currency}
+                    isSelected={expert.id === selectedId}
+                    onPress={() => onPick(expert)}
+                />
+            )}
+            {...props}
+        />
+    );
+}
+
+function SavedCards({ sort, onPick }) {
+    const { t } = useTranslation();
+    const saved = useSavedList(sort);
+    return (
+        <Cards
+            query={saved}
+            onPick={onPick}
+            header={
+                saved.hasGroups ? (
+                    <Notice tone="neutral" message={t('map.list.groupsOffline')} />
+                ) : null
+            }
+            empty={{
+                icon: 'cloud-offline',
+                title: t('map.list.noneSaved'),
+                hint: t('map.list.noneSavedHint'),
+            }}
+        />
+    );
+}
+
+function FetchedCards({ bbox, sort, onPick }) {
+    const query = useExpertsInView(bbox, sort, true);
+    const isEmpty = query.data !== undefined && query.items.length === 0;
+    return (
+        <Cards
+            query={query}
+            onPick={onPick}
+            {...(isEmpty && { ListEmptyComponent: <EmptyView /> })}
+        />
+    );
+}
+
+/** Exactly those whom the map shows, or the members of one cluster. */
+export function ExpertList({ onPick }) {
+    const { t } = useTranslation();
+    const isOffline = useIsOffline();
+    const sort = useMapView((view) => view.sort);
+    const group = useMapView((view) => view.group);
+    const bbox = useMapView((view) => view.group?.bbox ?? view.bbox);
+    const groupCount = useShownMarkers().clusters.find(({ id }) => id === group?.id)?.count;
+    const groupName = group && t('map.list.group', { count: groupCount ?? group.count });
+    if (!bbox) return null;
+    return (
+        <View role="region" aria-label={t('map.list.title')} style={styles.list}>
+            <ChoiceChips
+                asTabs
+                label={t('map.sort.label')}
+                options={SORTS.map((value) => ({ value, label: t(`map.sort.${value}`) }))}
+                value={sort}
+                style={styles.sorts}
+                onChange={setSort}
+            />
+            {group && !isOffline && (
+                <Chip
+                    isSelected
+                    icon="people"
+                    trailingIcon="close"
+                    text={groupName}
+                    label={`${groupName}. ${t('map.list.leaveGroup')}`}
+                    style={styles.group}
+                    onPress={leaveGroup}
+                />
+            )}
+            {isOffline ? (
+                <SavedCards key={sort} sort={sort} onPick={onPick} />
+            ) : (
+                <FetchedCards key={sort} bbox={bbox} sort={sort} onPick={onPick} />
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,3 @@
+export function MapHeader() {
+    return null;
+}

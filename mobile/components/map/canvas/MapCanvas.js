@@ -1,0 +1,84 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { Circle, Polygon } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+import { GLIDE_MS, mapColors } from '../../../constants/mapTheme';
+import { colors } from '../../../constants/theme';
+import { cameraOfRegion, regionOfCamera } from '../../../utils/map/camera';
+
+export const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+
+export const FLAT_MAP = {
+    rotateEnabled: false,
+    pitchEnabled: false,
+    toolbarEnabled: false,
+    moveOnMarkerPress: false,
+    showsPointsOfInterests: false,
+    userInterfaceStyle: 'light',
+};
+
+export function AreaShape({ corners }) {
+    return (
+        <Polygon
+            coordinates={corners.map(toCoordinate)}
+            fillColor={mapColors.area}
+            strokeColor={colors.primary}
+        />
+    );
+}
+
+/**
+ * The map itself, which knows nothing of experts. It starts at `camera`, glides to each new `glide`
+ * and reports where it rests. `radiusKm` is drawn round `viewer`, `area` is a list of corners, and
+ * the children are MapMarkers. The web twin also calls `onUnavailable` if it cannot draw.
+ */
+export function MapCanvas({
+    camera,
+    glide,
+    size,
+    viewer,
+    radiusKm,
+    area,
+    onRest,
+    onPress,
+    children,
+}) {
+    const map = useRef(null);
+    const lastGlide = useRef(glide);
+    const isCalm = useReducedMotion();
+    const [isReady, setReady] = useState(false);
+    // A controlled `region` would loop with its own change callback.
+    const [initialRegion] = useState(() => regionOfCamera(camera, size));
+
+    useEffect(() => {
+        if (!isReady || glide === lastGlide.current) return;
+        lastGlide.current = glide;
+        // Android refuses a duration of zero.
+        map.current.animateToRegion(regionOfCamera(glide, size), isCalm ? 1 : GLIDE_MS);
+    }, [glide, isCalm, isReady, size]);
+
+    return (
+        <MapView
+            {...FLAT_MAP}
+            ref={map}
+            style={StyleSheet.absoluteFill}
+            initialRegion={initialRegion}
+            onMapReady={() => setReady(true)}
+            onRegionChangeComplete={(region) => onRest(cameraOfRegion(region, size))}
+            // On iOS a tap on a marker reaches the map too.
+            onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPress()}
+        >
+            {radiusKm ? (
+                <Circle
+                    center={toCoordinate(viewer)}
+                    radius={radiusKm * 1000}
+                    fillColor={mapColors.reach}
+                    strokeColor={colors.primary}
+                    strokeWidth={2}
+                />
+            ) : null}
+            {area && <AreaShape corners={area} />}
+            {children}
+        </MapView>
+    );
+}

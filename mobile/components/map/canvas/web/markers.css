@@ -1,0 +1,40 @@
+.map-marker {
+    padding: 0;
+    border: 0;
+    border-radius: 22px;
+    background: none;
+}
+
+button.map-marker {
+    cursor: pointer;
+}
+
+div.map-marker,
+.map-marker[inert] {
+    pointer-events: none;
+}
+
+.map-marker[inert] > div {
+    opacity: 0;
+}
+
+button.map-marker:active > div {
+    scale: 0.92;
+}
+
+@media (prefers-reduced-motion: no-preference) {
+    .map-marker > div {
+        transition: opacity var(--fade);
+        animation: map-marker-in var(--fade);
+    }
+}
+
+@keyframes map-marker-in {
+    from {
+        opacity: 0;
+    }
+}
+
+.maplibregl-canvas:focus-visible {
+    outline-offset: -3px;
+}

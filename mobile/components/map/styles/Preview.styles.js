@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { TOUCH_TARGET, colors, radius, shadows, space } from '../../../constants/theme';
+
+export const styles = StyleSheet.create({
+    preview: {
+        width: '100%',
+        maxWidth: 420,
+        alignSelf: 'center',
+        gap: space.sm,
+        pointerEvents: 'box-none',
+    },
+    steps: { alignSelf: 'flex-end' },
+    card: {
+        ...shadows.floating,
+        gap: space.sm,
+        padding: space.md,
+        borderRadius: radius.sheet,
+        backgroundColor: colors.white,
+    },
+    close: { marginTop: -space.xs, marginRight: -space.xs, marginLeft: -space.sm },
+    action: { flex: 1, minHeight: TOUCH_TARGET },
+});

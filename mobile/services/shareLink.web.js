@@ -1,0 +1,4 @@
+export async function shareLink(url) {
+    await navigator.clipboard.writeText(url);
+    return 'copied';
+}
