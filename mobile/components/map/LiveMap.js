@@ -1,4 +1,5 @@
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useDeferredValue } from 'react';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { openCluster, selectExpert, settleCamera, useMapView } from '../../stores/mapView';
 import { useUser } from '../../stores/session';
 import { cellCorners } from '../../utils/map/camera';
@@ -12,19 +13,14 @@ function LiveMarkers() {
     const zoom = useDeferredValue(useMapView((view) => view.camera?.zoom));
     const selected = useMapView((view) => view.selected);
 
-    const latest = useRef(shown);
-    useEffect(() => {
-        latest.current = shown;
-    });
+    const { pins, clusters, isStale } = shown;
     // The same function for good, or every marker would be drawn again on every change.
-    const [press] = useState(() => (id) => {
-        const { pins, clusters } = latest.current;
+    const press = useStableCallback((id) => {
         const marker = [...pins, ...clusters].find((candidate) => candidate.id === id);
         if (marker?.count) openCluster(marker);
         else if (marker) selectExpert(marker);
     });
 
-    const { pins, clusters, isStale } = shown;
     return (
         <Markers
             pins={pins}

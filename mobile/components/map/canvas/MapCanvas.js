@@ -1,31 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Circle, Polygon } from 'react-native-maps';
+import MapView, { Circle } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { GLIDE_MS, mapColors } from '../../../constants/mapTheme';
 import { colors } from '../../../constants/theme';
 import { cameraOfRegion, regionOfCamera } from '../../../utils/map/camera';
-
-export const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
-
-export const FLAT_MAP = {
-    rotateEnabled: false,
-    pitchEnabled: false,
-    toolbarEnabled: false,
-    moveOnMarkerPress: false,
-    showsPointsOfInterests: false,
-    userInterfaceStyle: 'light',
-};
-
-export function AreaShape({ corners }) {
-    return (
-        <Polygon
-            coordinates={corners.map(toCoordinate)}
-            fillColor={mapColors.area}
-            strokeColor={colors.primary}
-        />
-    );
-}
+import { AreaShape, FLAT_MAP, toCoordinate } from './nativeParts';
 
 /**
  * The map itself, which knows nothing of experts. It starts at `camera`, glides to each new `glide`

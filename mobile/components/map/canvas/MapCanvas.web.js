@@ -1,8 +1,9 @@
-import { createContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { createContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useLanguage } from '../../../hooks/useFormat';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { viewOf } from '../../../utils/map/camera';
 import { usePlaceLabels } from '../hooks/usePlaceLabels';
 
@@ -20,10 +21,10 @@ export function MapCanvas(props) {
     const [map, setMap] = useState(null);
     const places = usePlaceLabels(mapStyleUrl ? null : viewOf(camera, size));
 
-    const onRest = useEffectEvent((rested) => props.onRest(rested));
-    const onPress = useEffectEvent(() => props.onPress());
-    const onUnavailable = useEffectEvent(() => props.onUnavailable());
-    const cameraNow = useEffectEvent(() => camera);
+    const onRest = useStableCallback(props.onRest);
+    const onPress = useStableCallback(props.onPress);
+    const onUnavailable = useStableCallback(props.onUnavailable);
+    const cameraNow = useStableCallback(() => camera);
 
     useEffect(() => {
         let isMounted = true;
@@ -40,7 +41,7 @@ export function MapCanvas(props) {
             isMounted = false;
             created?.remove();
         };
-    }, []);
+    }, [cameraNow, onPress, onRest, onUnavailable]);
 
     const label = t('map.canvas');
     useEffect(() => map?.setLabel(label), [map, label]);

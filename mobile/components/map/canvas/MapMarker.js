@@ -3,7 +3,7 @@ import { Animated, View } from 'react-native';
 import { MarkerAnimated } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { FADE_MS } from '../../../constants/mapTheme';
-import { toCoordinate } from './MapCanvas';
+import { toCoordinate } from './nativeParts';
 
 /** Time for a laid-out face to draw its icon and text. */
 const DRAWING_MS = 150;

@@ -3,7 +3,7 @@ import MapView from 'react-native-maps';
 import { regionOfCamera } from '../../../utils/map/camera';
 import { DrawnMap } from './DrawnMap';
 import { hasMap } from './hasMap';
-import { AreaShape, FLAT_MAP } from './MapCanvas';
+import { AreaShape, FLAT_MAP } from './nativeParts';
 
 export function StillMap({ camera, size, area }) {
     if (!hasMap()) return <DrawnMap camera={camera} size={size} area={area} />;

@@ -2,10 +2,11 @@ import { sortExperts } from '@expert-market/domain/expertOrder';
 import { createMatcher } from '@expert-market/domain/filterRules';
 import { bboxContains, shownDistanceKm } from '@expert-market/domain/geo';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchExpertCard } from '../../../api/map';
 import { useCatalog } from '../../../hooks/useCatalog';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { useIsOffline } from '../../../stores/connection';
 import { showToast } from '../../../stores/feedback';
 import { LIVE_KEY } from '../../../stores/mapAnswer';
@@ -27,7 +28,7 @@ export function useLiveCard(selected) {
         gcTime: 0,
     });
 
-    const follow = useEffectEvent((card, failure) => {
+    const follow = useStableCallback((card, failure) => {
         const { filters } = useMapView.getState();
         const name = selected.displayName;
         const close = (message) => {
@@ -41,7 +42,7 @@ export function useLiveCard(selected) {
     });
     useEffect(() => {
         if (isFetchedAfterMount) follow(data, error);
-    }, [data, error, isFetchedAfterMount]);
+    }, [data, error, follow, isFetchedAfterMount]);
 
     return { ...selected, ...data, distanceKm: shownDistanceKm({ lat, lng }, data ?? selected) };
 }
@@ -69,10 +70,10 @@ export function useNeighbours(selected) {
     const at = order.indexOf(selected);
 
     const isNearEnd = items.slice(-3).some(({ id }) => id === selected.id);
-    const fetchMore = useEffectEvent(() => loadMore());
+    const fetchMore = useStableCallback(loadMore);
     useEffect(() => {
         if (isNearEnd) fetchMore();
-    }, [isNearEnd]);
+    }, [fetchMore, isNearEnd]);
 
     return { previous: order[at - 1], next: order[at + 1] };
 }
