@@ -3,80 +3,81 @@ import { searchText } from '@expert-market/domain/wordSearch';
 import { firstAtLeast } from '../../platform/sortedLists.js';
 import { WordSlots } from './wordSlots.js';
 
-const keyOf = ({ createdAt, id }) => [createdAt, id].join(' ');
+const UNPRICED = { low: NaN, high: NaN };
 
-/** What the filters need of every open listing, oldest first. */
+const keyOf = ({ createdAt, id }) => [createdAt, id].join(' ');
+const shared = (known, key, value) => known.get(key) ?? known.set(key, value).get(key);
+
+/**
+ * Every open listing, oldest first. What the filters compare lies in columns, and equal values
+ * are shared, so that a look at all of them stays within the processor's cache.
+ */
 export class Board {
-    #entries = [];
-    #keys = [];
-    #byId = new Map();
-    #owners = new Map();
-    #rates;
+    columns = { key: [], entry: [], slot: [], category: [], low: [], high: [], point: [] };
     words = new WordSlots();
+    #keysById = new Map();
+    #owners = new Map();
+    #places = new Map();
+    #categories = new Map();
+    #rates;
 
     hasOwner(id) {
         return this.#owners.has(id);
     }
 
-    /** Entries share their owner's record, so a move or a suspension is one change. */
+    /** Listings share their owner's record, so a move or a suspension is one change. */
     setOwner({ ownerId: id, ownerIsListed, ownerLat: lat, ownerLng: lng }) {
-        const known = { id, isListed: Boolean(ownerIsListed), lat, lng };
-        if (this.hasOwner(id)) return Object.assign(this.#owners.get(id), known);
-        this.#owners.set(id, known);
-        return known;
+        const owner = { lat, lng, id, isListed: Boolean(ownerIsListed) };
+        return Object.assign(shared(this.#owners, id, owner), owner);
     }
 
     setRates(rates) {
         if (rates === this.#rates) return;
         this.#rates = rates;
-        for (const entry of this.#entries) entry.usd = usdRange(entry, rates);
+        const { entry, low, high } = this.columns;
+        entry.forEach((priced, at) => {
+            ({ low: low[at], high: high[at] } = usdRange(priced, rates) ?? UNPRICED);
+        });
     }
 
-    /** A row with no `lat` of its own is wherever its owner is. */
+    /** A row with no place of its own is wherever its owner is. */
     add(row) {
+        const { id, createdAt, priceMin, priceMax, currency, placeId, lat, lng } = row;
         const owner = this.setOwner(row);
         const text = searchText(row.title, row.description, row.cityName ?? '');
-        const entry = {
+        const closesAt = row.closesAt ?? null;
+        const values = {
+            key: keyOf(row),
+            entry: { id, createdAt, owner, closesAt, priceMin, priceMax, currency, text },
             slot: this.words.add(text),
-            category: row.category,
-            usd: usdRange(row, this.#rates),
-            point: row.lat === undefined ? owner : { lat: row.lat, lng: row.lng },
-            placeId: row.placeId ?? null,
-            closesAt: row.closesAt ?? null,
-            owner,
-            id: row.id,
-            createdAt: row.createdAt,
-            priceMin: row.priceMin,
-            priceMax: row.priceMax,
-            currency: row.currency,
-            text,
+            category: shared(this.#categories, row.category, row.category),
+            point: placeId ? shared(this.#places, placeId, { lat, lng, placeId }) : owner,
+            ...(usdRange(row, this.#rates) ?? UNPRICED),
         };
-        const key = keyOf(entry);
-        const at = firstAtLeast(this.#keys, key);
-        this.#keys.splice(at, 0, key);
-        this.#entries.splice(at, 0, entry);
-        this.#byId.set(entry.id, entry);
+        const at = firstAtLeast(this.columns.key, values.key);
+        for (const [name, column] of Object.entries(this.columns))
+            column.splice(at, 0, values[name]);
+        this.#keysById.set(id, values.key);
     }
 
     remove(id) {
-        const entry = this.#byId.get(id);
-        if (!entry) return;
-        const at = firstAtLeast(this.#keys, keyOf(entry));
-        this.#keys.splice(at, 1);
-        this.#entries.splice(at, 1);
-        this.#byId.delete(id);
-        this.words.remove(entry.text, entry.slot);
+        if (!this.#keysById.has(id)) return;
+        const { key, entry, slot } = this.columns;
+        const at = firstAtLeast(key, this.#keysById.get(id));
+        this.words.remove(entry[at].text, slot[at]);
+        for (const column of Object.values(this.columns)) column.splice(at, 1);
+        this.#keysById.delete(id);
     }
 
-    /** Up to `count` entries that pass every test, newest first, older than `before` if given. */
+    /** Up to `count` entries, newest first and older than `before`, whose position passes every test. */
     newest(tests, count, before) {
-        const entries = this.#entries;
+        const { key, entry } = this.columns;
         const found = [];
-        const end = before ? firstAtLeast(this.#keys, keyOf(before)) : entries.length;
+        const end = before ? firstAtLeast(key, keyOf(before)) : key.length;
         for (let at = end - 1; at >= 0 && found.length < count; at--) {
             let passed = 0;
-            while (passed < tests.length && tests[passed](entries[at])) passed++;
-            if (passed === tests.length) found.push(entries[at]);
+            while (passed < tests.length && tests[passed](at)) passed++;
+            if (passed === tests.length) found.push(entry[at]);
         }
         return found;
     }

@@ -17,10 +17,10 @@ function readPosition(page) {
     return { createdAt, id };
 }
 
-function aroundViewer(viewer, filters) {
+function aroundViewer(board, viewer, filters) {
     if (filters.lat === null) throw invalidField('lat', 'LOCATION_NEEDED');
     const isAtSavedPoint = filters.lat === viewer.lat && filters.lng === viewer.lng;
-    return [localTo(filters, isAtSavedPoint ? viewer.placeId : undefined)];
+    return [localTo(board, filters, isAtSavedPoint ? viewer.placeId : undefined)];
 }
 
 export default async function boardsPlugin(api, ctx) {
@@ -33,8 +33,8 @@ export default async function boardsPlugin(api, ctx) {
             const filters = resolveFilters(ctx.catalog, viewer, { ...query, distance });
             const tests = [
                 ...testsOf(board, filters, ctx.catalog.rates),
-                ...ownTests(viewer, filters),
-                shownTo(viewer),
+                ...ownTests(board, viewer, filters),
+                shownTo(board, viewer),
             ];
             const found = board.newest(
                 tests,

@@ -11,43 +11,52 @@ const ROUNDING_KM = 0.1;
 function within({ lat, lng }, distance) {
     const circle = { lat, lng, distance };
     const bbox = bboxAround(circle, distance + ROUNDING_KM);
-    return ({ point }) =>
+    return (point) =>
         point.lat !== null &&
         bboxContains(bbox, point.lat, point.lng) &&
         isWithinDistance(point, circle);
 }
 
-/** The test of Jobs Local: near the point, or in the city with that `placeId`. */
-export function localTo(point, placeId) {
-    const isNear = within(point, LOCAL_JOBS_KM);
-    return (entry) => entry.placeId === placeId || isNear(entry);
+/** The test of Jobs Local: near `centre`, or in the city with that `placeId`. */
+export function localTo({ columns: { point } }, centre, placeId) {
+    const isNear = within(centre, LOCAL_JOBS_KM);
+    return (at) => isNear(point[at]) || point[at].placeId === placeId;
 }
 
-/** A test for each criterion that is set, cheapest first. */
-export function testsOf(board, filters, rates) {
+/** A test of a position in the board for each criterion that is set, cheapest first. */
+export function testsOf({ columns, words }, filters, rates) {
+    const { slot, low, high, category, point } = columns;
     const tests = [];
     const terms = searchTerms(filters.q);
     if (terms.length > 0) {
-        const hasWords = board.words.search(terms);
-        tests.push(({ slot }) => hasWords(slot));
+        const hasWords = words.search(terms);
+        tests.push((at) => hasWords(slot[at]));
     }
     const asked = usdRange(filters, rates);
     if (asked) {
-        tests.push(({ usd }) =>
-            usd ? rangesOverlap(usd.low, usd.high, asked.low, asked.high) : filters.unpriced,
+        tests.push((at) =>
+            Number.isNaN(low[at])
+                ? filters.unpriced
+                : rangesOverlap(low[at], high[at], asked.low, asked.high),
         );
     }
     if (filters.category?.length) {
         const wanted = new Set(filters.category);
-        tests.push(({ category }) => wanted.has(category));
+        tests.push((at) => wanted.has(category[at]));
     }
-    if (filters.distance !== undefined) tests.push(within(filters, filters.distance));
+    if (filters.distance !== undefined) {
+        const isNear = within(filters, filters.distance);
+        tests.push((at) => isNear(point[at]));
+    }
     return tests;
 }
 
-export function shownTo(viewer) {
+export function shownTo({ columns: { entry } }, viewer) {
     const now = new Date().toISOString();
-    return ({ owner, closesAt }) =>
-        (closesAt === null || closesAt > now) &&
-        (owner.id === viewer.id || (owner.isListed && !isBlocked(viewer, owner.id)));
+    return (at) => {
+        const { owner, closesAt } = entry[at];
+        const isVisible =
+            owner.id === viewer.id || (owner.isListed && !isBlocked(viewer, owner.id));
+        return isVisible && (closesAt === null || closesAt > now);
+    };
 }

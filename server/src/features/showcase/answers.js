@@ -16,7 +16,7 @@ export const itemAnswer = z.object({
     currency: z.string(),
     photoIds: z.array(id),
     photos: z.array(z.string()),
-    thumbnailUrl: z.string(),
+    thumbnails: z.array(z.string()),
     lat: z.number().nullable(),
     lng: z.number().nullable(),
     cityName: z.string().nullable(),
@@ -29,5 +29,5 @@ export const describeItem = ({ ownerPhotoId, ...row }) => ({
     ...row,
     ownerPhotoUrl: thumbnailUrl(ownerPhotoId),
     photos: row.photoIds.map(mediaUrl),
-    thumbnailUrl: thumbnailUrl(row.photoIds[0]),
+    thumbnails: row.photoIds.map(thumbnailUrl),
 });

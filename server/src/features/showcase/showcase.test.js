@@ -13,7 +13,7 @@ const newSeller = () => signUp({ at: NAIROBI });
 const sightings = async (person, item) => [
     await isOnBoard(person, 'showcase', item),
     (await person.send('GET', `/showcase/${item.id}`)).ok,
-    (await fetchMedia(person, item.thumbnailUrl)).ok,
+    (await fetchMedia(person, item.thumbnails[0])).ok,
 ];
 const [EVERYWHERE, NOWHERE] = [Array(3).fill(true), Array(3).fill(false)];
 
