@@ -2,17 +2,18 @@ import { colors } from './theme';
 
 /** The base map stays pale, so that pins are the strongest thing on it. */
 export const mapColors = {
-    land: '#F3F5F0',
+    land: '#F8F9F5',
     water: '#C9E1F6',
     coast: '#A9CBEA',
     border: '#B4BDCB',
-    town: '#E9DFC8',
-    grid: '#D5DCD8',
-    ring: '#9CC2F2',
-    band: 'rgba(0, 105, 236, 0.035)',
+    town: '#F3E7CB',
+    grid: '#CDD5DC',
+    ring: '#8DB8F0',
+    band: 'rgba(0, 105, 236, 0.028)',
     area: 'rgba(0, 105, 236, 0.16)',
     reach: 'rgba(0, 105, 236, 0.07)',
     halo: 'rgba(0, 105, 236, 0.2)',
+    viewerHalo: 'rgba(0, 198, 255, 0.24)',
     staleHalo: 'rgba(98, 113, 136, 0.2)',
 };
 

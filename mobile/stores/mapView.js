@@ -1,15 +1,24 @@
 import { bboxAround } from '@expert-market/domain/geo';
 import { canSplit } from '@expert-market/domain/mapAnswer';
-import { MAX_ZOOM, latitudeAt, mercatorY, worldSize } from '@expert-market/domain/mercator';
+import { MAX_ZOOM } from '@expert-market/domain/mercator';
 import { create } from 'zustand';
-import { cameraAt, cameraToFit, cameraToSplit, viewOf } from '../utils/map/camera';
+import {
+    cameraAt,
+    cameraToFit,
+    cameraToShow,
+    cameraToSplit,
+    isInClear,
+    viewOf,
+} from '../utils/map/camera';
 import { DEFAULT_SORT, linkText, readLink, toLink } from '../utils/map/link';
 import { storageOf } from './accountStorage';
 import { useSession } from './session';
 
 const STORAGE_KEY = 'map-view';
 const HOME_ZOOM = 12.5;
-const PREVIEW_CLEARANCE = 50;
+const CLOSEST_HOME_ZOOM = 15;
+/** Square points for each expert at which most of them are pins rather than clusters. */
+const ROOM_FOR_A_PIN = 11_000;
 
 const CLOSED = {
     camera: null,
@@ -17,6 +26,8 @@ const CLOSED = {
     bbox: null,
     /** The camera that the map was last told to glide to. */
     glide: null,
+    /** How close the map comes to the viewer; null until it is known how crowded their place is. */
+    homeZoom: null,
     filters: {},
     sort: DEFAULT_SORT,
     /** The pin or card of the previewed expert. */
@@ -55,9 +66,27 @@ const circleCamera = (km) => cameraToFit(bboxAround(viewer(), km), getState().si
 
 /** Back to the viewer's point, or to the whole circle if a distance is set. */
 export function goHome(point = viewer()) {
-    const { filters, size } = getState();
-    if (!filters.distance || !size) moveTo(point, HOME_ZOOM);
+    const { filters, size, homeZoom } = getState();
+    if (!filters.distance || !size) moveTo(point, homeZoom ?? HOME_ZOOM);
     else setState(gliding(cameraToFit(bboxAround(point, filters.distance), size)));
+}
+
+export function changeHome() {
+    setState({ homeZoom: null, selected: null });
+    goHome();
+}
+
+/** In a crowded place the opening view is all clusters, so it closes in until people show. */
+export function closeInOnCrowd({ total, query }) {
+    const { homeZoom, size, bbox, filters } = getState();
+    if (homeZoom !== null || query.bbox !== bbox?.join()) return;
+    if (filters.distance || query.bbox !== viewOf(cameraAt(viewer(), HOME_ZOOM), size).join())
+        return;
+    const crowding = (total * ROOM_FOR_A_PIN) / (size.width * size.height);
+    // Each zoom shows a quarter of the area.
+    const steps = crowding < 2 ? 0 : Math.log2(crowding) / 2;
+    setState({ homeZoom: Math.min(CLOSEST_HOME_ZOOM, HOME_ZOOM + steps) });
+    if (steps > 0) goHome();
 }
 
 function cameraFor({ distance }) {
@@ -85,9 +114,15 @@ export const selectExpert = (selected) => setState({ selected });
 
 /** Selects an expert and brings them to the part of the map that the preview leaves free. */
 export function followExpert(expert) {
-    const { camera } = getState();
-    const lat = latitudeAt(mercatorY(expert.lat) + PREVIEW_CLEARANCE / worldSize(camera.zoom));
-    setState({ selected: expert, ...gliding(cameraAt({ lat, lng: expert.lng }, camera.zoom)) });
+    const { camera, size } = getState();
+    setState({ selected: expert, ...gliding(cameraToShow(expert, camera.zoom, size)) });
+}
+
+/** Selects an expert, and moves the map only if they would be hidden. */
+export function revealExpert(expert) {
+    const { camera, size } = getState();
+    if (isInClear(expert, camera, size)) selectExpert(expert);
+    else followExpert(expert);
 }
 
 export const leaveGroup = () => setState({ group: null });
@@ -123,9 +158,16 @@ export function openMapView(user) {
     let isOpen = true;
     let lastSaved;
 
-    const stopSaving = useMapView.subscribe(({ camera, size, filters, sort }) => {
+    const stopSaving = useMapView.subscribe(({ camera, size, filters, sort, homeZoom }) => {
         if (!camera || viewer()?.id !== user.id) return;
-        const saved = JSON.stringify({ camera, size, filters, sort, home: homeOf(viewer()) });
+        const saved = JSON.stringify({
+            camera,
+            size,
+            filters,
+            sort,
+            homeZoom,
+            home: homeOf(viewer()),
+        });
         // A view that cannot be saved only opens on the viewer next time.
         if (saved !== lastSaved) storage.setItem(STORAGE_KEY, saved).catch(() => {});
         lastSaved = saved;
@@ -133,9 +175,14 @@ export function openMapView(user) {
 
     storage.getItem(STORAGE_KEY).then((text) => {
         if (!isOpen) return;
-        const { camera, size = null, home, ...choices } = JSON.parse(text) ?? {};
-        const start = home === homeOf(user) ? camera : cameraAt(user, HOME_ZOOM);
-        setState({ ...choices, ...frame(start, getState().size ?? size) });
+        const { camera, size = null, home, homeZoom, ...choices } = JSON.parse(text) ?? {};
+        const isSameHome = home === homeOf(user);
+        const start = isSameHome ? camera : cameraAt(user, HOME_ZOOM);
+        setState({
+            ...choices,
+            homeZoom: isSameHome ? homeZoom : null,
+            ...frame(start, getState().size ?? size),
+        });
     });
 
     return () => {

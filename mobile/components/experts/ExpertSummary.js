@@ -50,8 +50,8 @@ function Fact({ icon, text }) {
     );
 }
 
-/** Who an expert is, where, and at what price. `corner` is a control beside the name. */
-export function ExpertSummary({ expert, facts, showsActivity, corner }) {
+/** Who an expert is, where, and at what price. `corner` and `besidePrice` hold controls. */
+export function ExpertSummary({ expert, facts, showsActivity, corner, besidePrice }) {
     const { t } = useTranslation();
     const format = useFormat();
     const { category, work, years, where, price, approximately } = facts;
@@ -93,10 +93,13 @@ export function ExpertSummary({ expert, facts, showsActivity, corner }) {
                     <Fact icon="time-outline" text={format.lastActive(expert.lastActiveAt)} />
                 )}
             </View>
-            <View style={styles.price}>
-                <Text variant={price ? 'figure' : 'caption'}>{price ?? t('price.none')}</Text>
-                {approximately && <Text variant="caption">{approximately}</Text>}
-            </View>
+            <Row gap="xs">
+                <View style={styles.price}>
+                    <Text variant={price ? 'figure' : 'caption'}>{price ?? t('price.none')}</Text>
+                    {approximately && <Text variant="caption">{approximately}</Text>}
+                </View>
+                {besidePrice}
+            </Row>
         </>
     );
 }

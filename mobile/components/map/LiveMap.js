@@ -1,6 +1,12 @@
 import { useDeferredValue } from 'react';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { openCluster, selectExpert, settleCamera, useMapView } from '../../stores/mapView';
+import {
+    openCluster,
+    revealExpert,
+    selectExpert,
+    settleCamera,
+    useMapView,
+} from '../../stores/mapView';
 import { useUser } from '../../stores/session';
 import { cellCorners } from '../../utils/map/camera';
 import { MapCanvas } from './canvas/MapCanvas';
@@ -18,7 +24,7 @@ function LiveMarkers() {
     const press = useStableCallback((id) => {
         const marker = [...pins, ...clusters].find((candidate) => candidate.id === id);
         if (marker?.count) openCluster(marker);
-        else if (marker) selectExpert(marker);
+        else if (marker) revealExpert(marker);
     });
 
     return (

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { followExpert, selectExpert, setListOpen, setMapSize } from '../../stores/mapView';
+import { revealExpert, setListOpen, setMapSize } from '../../stores/mapView';
 import { Notice, useStatusBar } from '../ui';
 import { hasMap } from './canvas/hasMap';
 import { ExpertList } from './ExpertList';
@@ -27,7 +27,7 @@ function measure({ nativeEvent: { layout } }) {
 
 function pickOnPhone(expert) {
     setListOpen(false);
-    followExpert(expert);
+    revealExpert(expert);
 }
 
 function ListOnly({ reason }) {
@@ -55,7 +55,7 @@ function MapWithList({ onUnavailable }) {
                 <View style={[styles.panel, { paddingTop: insets.top }]}>
                     <MapHeader />
                     <ViewSummary />
-                    <ExpertList onPick={selectExpert} />
+                    <ExpertList onPick={revealExpert} />
                 </View>
             ) : (
                 <View

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
-import { openMapAnswer } from '../../stores/mapAnswer';
-import { goHome, homeOf, openMapView, useMapView } from '../../stores/mapView';
+import { openMapAnswer, useMapAnswer } from '../../stores/mapAnswer';
+import { changeHome, closeInOnCrowd, homeOf, openMapView, useMapView } from '../../stores/mapView';
 import { useSession, useUser } from '../../stores/session';
 import { useWatchedView } from './hooks/useLiveMarkers';
 import { useMapLink } from './hooks/useMapLink';
@@ -9,9 +9,11 @@ function OpenView() {
     const home = homeOf(useUser());
     const lastHome = useRef(home);
     useEffect(() => {
-        if (home !== lastHome.current) goHome();
+        if (home !== lastHome.current) changeHome();
         lastHome.current = home;
     }, [home]);
+
+    useEffect(() => useMapAnswer.subscribe(({ answer }) => answer && closeInOnCrowd(answer)), []);
 
     useMapLink();
     useWatchedView();

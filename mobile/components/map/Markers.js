@@ -9,7 +9,7 @@ import { MapMarker } from './canvas/MapMarker';
 import { useLeaving } from './hooks/useLeaving';
 import { BALLOON_HEIGHT, BalloonFace, ClusterFace, PinFace, ViewerFace } from './MarkerFaces';
 
-const LAYERS = { cluster: 1, pin: 2, viewer: 3, selected: 4 };
+const LAYERS = { viewer: 1, cluster: 2, pin: 3, selected: 4 };
 const FACES = { cluster: ClusterFace, pin: PinFace, viewer: ViewerFace, selected: BalloonFace };
 
 // Its props are plain values, so a change to one expert draws one marker again.

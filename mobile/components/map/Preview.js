@@ -11,14 +11,19 @@ import { Swipeable } from './Swipeable';
 
 export const openProfile = ({ id }) => router.push(`/profiles/${id}`);
 
-function PreviewCard({ selected }) {
+const goTo = (expert) => expert && (() => followExpert(expert));
+
+const Step = ({ to, ...props }) => <IconButton disabled={!to} onPress={goTo(to)} {...props} />;
+
+/** The selected expert. A swipe, or the arrows, goes through the others by distance. */
+export function Preview({ selected }) {
     const { t } = useTranslation();
     const user = useUser();
+    const currency = useMapView((view) => view.filters.currency);
     const expert = useLiveCard(selected);
-    const facts = useExpertFacts(
-        expert,
-        useMapView((view) => view.filters.currency),
-    );
+    const facts = useExpertFacts(expert, currency);
+    const { previous, next } = useNeighbours(selected);
+
     const close = (
         <IconButton
             icon="close"
@@ -27,46 +32,31 @@ function PreviewCard({ selected }) {
             onPress={() => selectExpert(null)}
         />
     );
-    return (
+    const steps = (previous || next) && (
         <>
-            <ExpertSummary showsActivity expert={expert} facts={facts} corner={close} />
-            <Row>
-                <Button
-                    variant="tinted"
-                    label={t('map.preview.profile')}
-                    style={styles.action}
-                    onPress={() => openProfile(expert)}
-                />
-                {expert.id !== user.id && null}
-            </Row>
+            <Step to={previous} icon="chevron-back" label={t('map.preview.previous')} />
+            <Step to={next} icon="chevron-forward" label={t('map.preview.next')} />
         </>
-    );
-}
-
-/** The selected expert. A swipe, or the arrows above it, goes through the others by distance. */
-export function Preview({ selected }) {
-    const { t } = useTranslation();
-    const { previous, next } = useNeighbours(selected);
-    const goTo = (expert) => expert && (() => followExpert(expert));
-    const step = (expert, icon, label) => (
-        <IconButton
-            icon={icon}
-            variant="floating"
-            label={label}
-            disabled={!expert}
-            onPress={goTo(expert)}
-        />
     );
     return (
         <View role="region" aria-label={t('map.preview.title')} style={styles.preview}>
-            {(previous || next) && (
-                <Row style={styles.steps}>
-                    {step(previous, 'chevron-back', t('map.preview.previous'))}
-                    {step(next, 'chevron-forward', t('map.preview.next'))}
-                </Row>
-            )}
             <Swipeable style={styles.card} onSwipeLeft={goTo(next)} onSwipeRight={goTo(previous)}>
-                <PreviewCard key={selected.id} selected={selected} />
+                <ExpertSummary
+                    showsActivity
+                    expert={expert}
+                    facts={facts}
+                    corner={close}
+                    besidePrice={steps}
+                />
+                <Row>
+                    <Button
+                        variant="tinted"
+                        label={t('map.preview.profile')}
+                        style={styles.action}
+                        onPress={() => openProfile(expert)}
+                    />
+                    {expert.id !== user.id && null}
+                </Row>
             </Swipeable>
         </View>
     );

@@ -5,6 +5,9 @@ import {
     MAX_ZOOM,
     bboxCentre,
     bboxWidth,
+    latitudeAt,
+    mercatorX,
+    mercatorY,
     viewAround,
     worldSize,
     zoomOfView,
@@ -14,6 +17,9 @@ import {
 const MAX_LATITUDE = 85;
 /** Room kept round what is fitted: for half a marker, and for the bars that float over the map. */
 const MARGIN = { x: 36, y: 120 };
+
+/** Where a selected pin is clear of the search bar above it and the preview below. */
+const CLEAR = { top: 180, bottom: 260, side: 32 };
 
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 export const roundTo = (value, decimals) => Number(value.toFixed(decimals));
@@ -39,6 +45,32 @@ export function cameraToFit(bbox, { width, height }) {
 export function cameraToSplit({ bbox }, camera, size) {
     const fitted = cameraToFit(bbox, size);
     return cameraAt(fitted, Math.max(fitted.zoom, Math.floor(camera.zoom) + 1.01));
+}
+
+/** Where a point is on a map of this size, in points from its top left corner. */
+export function project({ lat, lng }, camera, { width, height }) {
+    const world = worldSize(camera.zoom);
+    return {
+        x: width / 2 + (mercatorX(wrapLongitude(lng - camera.lng)) - mercatorX(0)) * world,
+        y: height / 2 + (mercatorY(lat) - mercatorY(camera.lat)) * world,
+    };
+}
+
+export function isInClear(point, camera, size) {
+    const { x, y } = project(point, camera, size);
+    return (
+        Math.min(x, size.width - x) >= CLEAR.side &&
+        y >= CLEAR.top &&
+        size.height - y >= CLEAR.bottom
+    );
+}
+
+/** Puts a point in the middle of the clear part, or just above the preview on a short screen. */
+export function cameraToShow({ lat, lng }, zoom, { height }) {
+    const lowest = height - CLEAR.bottom;
+    const y = Math.max(height / 4, Math.min(lowest, (CLEAR.top + lowest) / 2));
+    const centreY = mercatorY(lat) + (height / 2 - y) / worldSize(zoom);
+    return cameraAt({ lat: latitudeAt(centreY), lng }, zoom);
 }
 
 /** Reads a region of react-native-maps, whose span is negative across the antimeridian. */

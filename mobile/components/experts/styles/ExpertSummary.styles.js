@@ -14,6 +14,7 @@ export const styles = StyleSheet.create({
     facts: { ...row, flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs },
     fact: { ...row, gap: space.xs, maxWidth: '100%' },
     price: {
+        flex: 1,
         ...row,
         flexWrap: 'wrap',
         columnGap: space.sm,

@@ -1,9 +1,8 @@
 import { haversineKm } from '@expert-market/domain/geo';
-import { mercatorX, mercatorY, worldSize } from '@expert-market/domain/mercator';
 import { StyleSheet, View } from 'react-native';
 import { disc } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
-import { kmPerPoint, viewOf } from '../../../utils/map/camera';
+import { kmPerPoint, project, viewOf } from '../../../utils/map/camera';
 import { Text } from '../../ui';
 import { usePlaceLabels } from '../hooks/usePlaceLabels';
 import { ScaleBar } from '../ScaleBar';
@@ -17,15 +16,10 @@ export function DrawnMap({ camera, size, area }) {
     const [nearest] = usePlaceLabels(viewOf({ ...camera, zoom: camera.zoom - 3 }, size))
         .map(({ name, lat, lng }) => ({ name, km: haversineKm(camera.lat, camera.lng, lat, lng) }))
         .sort((a, b) => a.km - b.km);
-    const world = worldSize(camera.zoom);
-    const x = ({ lng }) => size.width / 2 + (mercatorX(lng) - mercatorX(camera.lng)) * world;
-    const y = ({ lat }) => size.height / 2 + (mercatorY(lat) - mercatorY(camera.lat)) * world;
-    const box = ([northWest, , southEast]) => ({
-        left: x(northWest),
-        top: y(northWest),
-        width: x(southEast) - x(northWest),
-        height: y(southEast) - y(northWest),
-    });
+    function box([northWest, , southEast]) {
+        const [from, to] = [northWest, southEast].map((corner) => project(corner, camera, size));
+        return { left: from.x, top: from.y, width: to.x - from.x, height: to.y - from.y };
+    }
     return (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.ground]}>
             {RINGS_KM.map((km) => (

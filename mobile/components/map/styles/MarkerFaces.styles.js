@@ -38,16 +38,17 @@ export const styles = StyleSheet.create({
     },
     balloonBadge: { left: 40 },
     cluster: { ...disc(MARKER_SIZE), backgroundColor: mapColors.halo },
-    count: { ...disc(32), backgroundColor: colors.navy },
+    count: { ...disc(32), backgroundColor: colors.primary },
     largeCount: disc(38),
     staleHalo: { backgroundColor: mapColors.staleHalo },
     staleCount: { backgroundColor: colors.muted },
-    viewer: { ...disc(30), backgroundColor: mapColors.halo },
+    // Wider than a marker, so that it still shows from under one.
+    viewer: { ...disc(56), backgroundColor: mapColors.viewerHalo },
     viewerDot: {
         ...disc(18),
         ...lifted,
         borderWidth: 3,
         borderColor: colors.white,
-        backgroundColor: colors.primary,
+        backgroundColor: colors.navy,
     },
 });

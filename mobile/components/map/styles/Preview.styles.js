@@ -6,10 +6,8 @@ export const styles = StyleSheet.create({
         width: '100%',
         maxWidth: 420,
         alignSelf: 'center',
-        gap: space.sm,
-        pointerEvents: 'box-none',
     },
-    steps: { alignSelf: 'flex-end' },
+
     card: {
         ...shadows.floating,
         gap: space.sm,

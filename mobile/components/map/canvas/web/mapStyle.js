@@ -70,11 +70,11 @@ const TOWN_LAYERS = [
         type: 'circle',
         source: 'places',
         minzoom: 5,
-        maxzoom: 13,
+        maxzoom: 12,
         paint: {
             'circle-color': mapColors.town,
             'circle-blur': 0.9,
-            'circle-opacity': byZoom(5, 0, 6, 0.9, 11, 0.9, 13, 0),
+            'circle-opacity': byZoom(5, 0, 6, 0.9, 10.5, 0.9, 12, 0),
             'circle-radius': [
                 'interpolate',
                 ['exponential', 2],
@@ -96,6 +96,7 @@ const TOWN_LAYERS = [
             'text-font': [fonts.bold],
             'text-size': ['step', ['get', 'population'], 12, 1_000_000, 14],
             'text-padding': 10,
+            'text-offset': [0, 1.9],
             'symbol-sort-key': ['-', ['get', 'population']],
         },
         paint: lettering(colors.body),
@@ -167,7 +168,7 @@ const OVERLAY_LAYERS = [
         id: 'ring-band',
         type: 'fill',
         source: 'rings',
-        filter: RING,
+        filter: ['all', RING, ['<', ['zoom'], ['+', ['get', 'minZoom'], 3]]],
         paint: { 'fill-color': mapColors.band, 'fill-antialias': false },
     },
     {
@@ -194,8 +195,8 @@ const OVERLAY_LAYERS = [
         type: 'symbol',
         source: 'rings',
         filter: ['all', isGeometry('Point'), isInZoom],
-        layout: { 'text-field': ['get', 'name'], 'text-font': [fonts.mono], 'text-size': 12 },
-        paint: lettering(colors.primaryInk),
+        layout: { 'text-field': ['get', 'name'], 'text-font': [fonts.bold], 'text-size': 12 },
+        paint: lettering(colors.primary),
     },
 ];
 

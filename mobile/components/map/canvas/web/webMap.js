@@ -69,12 +69,9 @@ export function createWebMap(container, { camera, onRest, onPress }) {
 
     map.on('moveend', report);
     map.on('click', ({ originalEvent }) => originalEvent.target === map.getCanvas() && onPress());
-    map.on(
-        'styleimagemissing',
-        ({ id }) => id === GRID_IMAGE && map.addImage(id, drawGrid(), { pixelRatio: 2 }),
-    );
     map.on('style.load', () => {
         fallBack = null;
+        if (!map.hasImage(GRID_IMAGE)) map.addImage(GRID_IMAGE, drawGrid(), { pixelRatio: 2 });
         Object.keys(overlays).forEach(paint);
     });
     // Tiles that fail leave the ground plain, under working pins. A failed style gives way to ours.
