@@ -56,3 +56,15 @@ export const listedNames = (page) =>
     list(page)
         .getByTestId('expert-card')
         .evaluateAll((cards) => cards.map((card) => card.ariaLabel.split(', ')[0]));
+
+/** Drags with the mouse from the middle of `target`. */
+export async function drag(page, target, { x = 0, y = 0 }) {
+    const box = await target.boundingBox();
+    const from = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+    await page.mouse.move(from.x, from.y);
+    await page.mouse.down();
+    await page.mouse.move(from.x + x, from.y + y, { steps: 10 });
+    await page.mouse.up();
+}
+
+export const canvas = (page) => page.locator('canvas.maplibregl-canvas');
