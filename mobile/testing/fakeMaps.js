@@ -1,6 +1,6 @@
 // Stands in for react-native-maps: plain views that keep their props.
 import { useImperativeHandle } from 'react';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 
 export const animateToRegion = jest.fn();
 
@@ -10,6 +10,6 @@ export default function MapView({ ref, ...props }) {
 }
 
 export const Marker = (props) => <View testID="native-marker" {...props} />;
-export const MarkerAnimated = Animated.createAnimatedComponent(Marker);
+export const MarkerAnimated = Marker;
 export const Circle = (props) => <View testID="native-circle" {...props} />;
 export const Polygon = (props) => <View testID="native-polygon" {...props} />;
