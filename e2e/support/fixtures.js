@@ -5,7 +5,7 @@ import { spawnServer } from '../../server/src/testing/serverProcess.js';
 
 export { NAIROBI, PASSWORD, expect };
 
-async function signInBrowser(context, { email }, language) {
+export async function signInBrowser(context, { email }, language) {
     const response = await context.request.post('/api/auth/login', {
         data: { email, password: PASSWORD },
         headers: { 'x-token-store': 'cookie' },

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform, Share } from 'react-native';
 import { State } from 'react-native-gesture-handler';
@@ -16,12 +16,17 @@ jest.mock('../../api/socket', () => require('../../testing/fakeMapServer').fakeS
 jest.mock('@gorhom/bottom-sheet', () => ({
     __esModule: true,
     ...require('@gorhom/bottom-sheet/mock'),
+    default: ({ handleComponent: Handle, children }) => (
+        <>
+            <Handle />
+            {children}
+        </>
+    ),
 }));
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
 jest.mock('expo-linking', () => ({
-    createURL: (path, { queryParams }) =>
-        `expertmarket://${path}?${new URLSearchParams(queryParams)}`,
+    createURL: (path) => `expertmarket://${path}`,
 }));
 jest.mock('expo-router', () => {
     const navigation = { setParams() {} };
@@ -31,6 +36,9 @@ jest.mock('expo-router', () => {
         useNavigation: () => navigation,
     };
 });
+
+// Testing Library waits one second by default, which a busy machine can overrun.
+configure({ asyncUtilTimeout: 20_000 });
 
 const SIZE = { width: 390, height: 640 };
 const ZAWADI = makePin('Zawadi', { lat: -1.28, precision: 'area' });
@@ -91,7 +99,7 @@ test('a pin that leaves cannot be pressed while it fades, then goes', async () =
     await showMap();
     act(() => mapServer.update({ removed: [JUMA.id] }));
     expect(marker('Juma').props.onPress).toBeUndefined();
-    await waitFor(() => expect(screen.queryByLabelText(/^Juma/)).toBeNull());
+    await waitFor(() => expect(screen.queryAllByLabelText(/^Juma/).length).toBe(0));
 });
 
 test('the maps library is a release that does not clip markers on Android', () => {

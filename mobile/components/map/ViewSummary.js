@@ -50,7 +50,8 @@ function ShareButton() {
     const { t } = useTranslation();
     const user = useUser();
     async function share() {
-        const url = createURL('/', { queryParams: toLink(useMapView.getState(), user) });
+        // On the web, createURL would encode the parameters twice.
+        const url = `${createURL('/')}?${new URLSearchParams(toLink(useMapView.getState(), user))}`;
         const outcome = await shareLink(url).catch(() => 'failed');
         if (outcome === 'copied') showToast(t('map.linkCopied'));
         if (outcome === 'failed') showToast(t('map.shareFailed'), { tone: 'bad' });
