@@ -13,6 +13,10 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-maps', () => require('./fakeMaps'));
+jest.mock('expo-video', () => ({
+    VideoView: 'VideoView',
+    useVideoPlayer: jest.fn(),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-secure-store', () => {
     const values = new Map();

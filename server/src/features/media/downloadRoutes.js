@@ -6,6 +6,7 @@ import parseRange from 'range-parser';
 import { notFound } from '../../platform/errors.js';
 import { isMissingFile } from '../../platform/storage.js';
 import { findReadableMedia } from './access.js';
+import { describeMedia, mediaAnswer } from './answers.js';
 import { fileKey, thumbnailKey } from './keys.js';
 import { THUMBNAIL_TYPE } from './photos.js';
 
@@ -58,6 +59,13 @@ export function addDownloadRoutes(api, ctx) {
         const { id, bytes, contentType, fileName: saveAs } = media;
         return sendFile(ctx, reply, media, { key: fileKey(id), bytes, contentType, saveAs });
     });
+
+    api.get(
+        '/media/:id/details',
+        { schema: { params: idParams, response: { 200: mediaAnswer } } },
+        async ({ viewer, params }) =>
+            describeMedia(await findReadableMedia(ctx, viewer, params.id)),
+    );
 
     api.get('/media/:id/thumbnail', options, async ({ viewer, params }, reply) => {
         const media = await findReadableMedia(ctx, viewer, params.id);

@@ -39,6 +39,7 @@ test('an upload is for its uploader alone until it is attached', async () => {
     assert.equal(await statusOf(person, url), 200);
     assert.equal(await statusOf(stranger, url), 403);
     assert.equal(await statusOf(stranger, thumbnailUrl), 403);
+    assert.equal(await statusOf(stranger, `${url}/details`), 403);
     assert.equal((await person.patch('/me', { photoId: id })).photoUrl, url);
     assert.equal(await statusOf(stranger, url), 200);
     assert.equal(await statusOf(server.visitor, url), 401);
