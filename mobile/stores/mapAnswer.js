@@ -6,14 +6,14 @@ import { canWatch, fetchMarkers, onPinUpdate, startWatch, stopWatch } from '../a
 import { listen } from '../api/socket';
 import { throttle } from '../utils/throttle';
 import { cache } from './cache';
-import { refreshQueries } from './queryClient';
+import { queryClient } from './queryClient';
 
 /** Queries whose key starts with this are fetched again when a match in view changes. */
 export const LIVE_KEY = 'experts';
 
 const CACHE_KEY = 'map-answer';
 const RETRY_MS = 3000;
-const REFRESH_MS = 1500;
+const REFRESH_MS = 1000;
 const SAVE_MS = 2000;
 
 const EMPTY = { answer: null, error: null, isWatched: false };
@@ -26,6 +26,14 @@ export const useMapAnswer = create(() => EMPTY);
 const { getState, setState } = useMapAnswer;
 
 let lastWatchId = 0;
+
+// A fetch under way may predate the change. It is let finish, or a slow one never would.
+async function refreshLiveQueries() {
+    const live = { queryKey: [LIVE_KEY] };
+    const refresh = () => queryClient.invalidateQueries(live, { cancelRefetch: false });
+    if (queryClient.isFetching(live) > 0) await refresh();
+    await refresh();
+}
 
 /** Paints from the device, and keeps the copy there fresh. Gives the function that closes it. */
 export function openMapAnswer() {
@@ -57,7 +65,7 @@ export function watchMap() {
     let shownId = null;
     let retry;
     let hasAnswered = false;
-    const refreshDependants = throttle(() => refreshQueries([LIVE_KEY]), REFRESH_MS);
+    const refreshDependants = throttle(refreshLiveQueries, REFRESH_MS);
 
     const keep = (answer, rest) => setState({ answer: { ...answer, asOf: Date.now() }, ...rest });
 

@@ -1,10 +1,9 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { onBackButton } from '../../services/backButton';
 import { setListOpen, useMapView } from '../../stores/mapView';
 import { ExpertList } from './ExpertList';
+import { useBackButton } from './hooks/useBackButton';
 import { styles } from './styles/ListSheet.styles';
 import { ViewSummary } from './ViewSummary';
 
@@ -25,10 +24,7 @@ function Handle() {
     );
 }
 
-function closeList() {
-    setListOpen(false);
-    return true;
-}
+const closeList = () => setListOpen(false);
 
 /** The list, pulled up over the map as far as `top`. */
 export function ListSheet({ top, onPick }) {
@@ -37,7 +33,7 @@ export function ListSheet({ top, onPick }) {
     const [restsOpen, setRestsOpen] = useState(false);
 
     useEffect(() => sheet.current?.snapToIndex(isOpen ? 1 : 0), [isOpen]);
-    useFocusEffect(useCallback(() => (isOpen ? onBackButton(closeList) : undefined), [isOpen]));
+    useBackButton(isOpen, closeList);
 
     return (
         <BottomSheet

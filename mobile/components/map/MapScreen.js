@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { revealExpert, setListOpen, setMapSize } from '../../stores/mapView';
+import { revealExpert, setListOpen, setMapSize, useMapView } from '../../stores/mapView';
 import { Notice, useStatusBar } from '../ui';
 import { hasMap } from './canvas/hasMap';
 import { ExpertList } from './ExpertList';
@@ -48,6 +48,7 @@ function ListOnly({ reason }) {
 function MapWithList({ onUnavailable }) {
     const insets = useSafeAreaInsets();
     const isWide = useWindowDimensions().width >= WIDE_FROM;
+    const isCovered = useMapView((view) => view.isListOpen) && !isWide;
     const [headerHeight, setHeaderHeight] = useState(0);
     return (
         <View style={styles.split}>
@@ -68,6 +69,8 @@ function MapWithList({ onUnavailable }) {
             <View style={styles.stage}>
                 <View
                     testID="map-frame"
+                    aria-hidden={isCovered}
+                    inert={isCovered}
                     style={[styles.map, !isWide && { marginBottom: PEEK_HEIGHT }]}
                     onLayout={measure}
                 >

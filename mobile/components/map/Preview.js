@@ -5,6 +5,7 @@ import { followExpert, selectExpert, useMapView } from '../../stores/mapView';
 import { useUser } from '../../stores/session';
 import { ExpertSummary, useExpertFacts } from '../experts/ExpertSummary';
 import { Button, IconButton, Row } from '../ui';
+import { useBackButton } from './hooks/useBackButton';
 import { useLiveCard, useNeighbours } from './hooks/usePreview';
 import { styles } from './styles/Preview.styles';
 import { Swipeable } from './Swipeable';
@@ -12,6 +13,8 @@ import { Swipeable } from './Swipeable';
 export const openProfile = ({ id }) => router.push(`/profiles/${id}`);
 
 const goTo = (expert) => expert && (() => followExpert(expert));
+
+const deselect = () => selectExpert(null);
 
 const Step = ({ to, ...props }) => <IconButton disabled={!to} onPress={goTo(to)} {...props} />;
 
@@ -24,12 +27,14 @@ export function Preview({ selected }) {
     const facts = useExpertFacts(expert, currency);
     const { previous, next } = useNeighbours(selected);
 
+    useBackButton(true, deselect);
+
     const close = (
         <IconButton
             icon="close"
             label={t('actions.close')}
             style={styles.close}
-            onPress={() => selectExpert(null)}
+            onPress={deselect}
         />
     );
     const steps = (previous || next) && (

@@ -1,3 +1,4 @@
+import { MAX_ZOOM } from '@expert-market/domain/mercator';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Circle } from 'react-native-maps';
@@ -43,8 +44,10 @@ export function MapCanvas({
             ref={map}
             style={StyleSheet.absoluteFill}
             initialRegion={initialRegion}
+            // This library counts zoom from tiles half the size.
+            maxZoomLevel={MAX_ZOOM + 1}
             onMapReady={() => setReady(true)}
-            onRegionChangeComplete={(region) => onRest(cameraOfRegion(region, size))}
+            onRegionChangeComplete={(region) => isReady && onRest(cameraOfRegion(region, size))}
             // On iOS a tap on a marker reaches the map too.
             onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPress()}
         >
