@@ -6,7 +6,7 @@ export const mapColors = {
     water: '#C9E1F6',
     coast: '#A9CBEA',
     border: '#B4BDCB',
-    town: '#F3E7CB',
+    town: '#FBF0D5',
     grid: '#CDD5DC',
     ring: '#8DB8F0',
     band: 'rgba(0, 105, 236, 0.028)',
@@ -14,6 +14,7 @@ export const mapColors = {
     reach: 'rgba(0, 105, 236, 0.07)',
     halo: 'rgba(0, 105, 236, 0.2)',
     viewerHalo: 'rgba(0, 198, 255, 0.24)',
+    plate: 'rgba(248, 249, 245, 0.85)',
     staleHalo: 'rgba(98, 113, 136, 0.2)',
 };
 

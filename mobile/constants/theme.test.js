@@ -1,3 +1,4 @@
+import { categoryColors } from './mapTheme';
 import { colors, tones } from './theme';
 
 function luminance(hex) {
@@ -35,4 +36,8 @@ test.each(Object.keys(tones))('the %s tone is readable', (tone) => {
 
 test.each(['edge', 'star'])('%s stands out as a shape', (shape) => {
     expect(contrast(colors[shape], colors.white)).toBeGreaterThanOrEqual(3);
+});
+
+test.each(Object.keys(categoryColors))('a white icon stands out on a %s pin', (category) => {
+    expect(contrast(categoryColors[category], colors.white)).toBeGreaterThanOrEqual(4.5);
 });

@@ -38,7 +38,7 @@ export function MapFoot({ isWide }) {
     if (isListOpen && !isWide) return null;
 
     let card = null;
-    if (selected) card = <Preview selected={selected} />;
+    if (selected) card = <Preview selected={selected} style={isWide && styles.inCorner} />;
     else if (error && error.code !== 'OFFLINE') card = <Failure error={error} />;
     else if (total === 0 && !isOffline && !isWide) {
         card = (

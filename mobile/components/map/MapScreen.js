@@ -15,7 +15,7 @@ import { openProfile } from './Preview';
 import { styles } from './styles/MapScreen.styles';
 import { ViewSummary } from './ViewSummary';
 
-const WIDE_FROM = 860;
+const WIDE_FROM = 900;
 /** With no map to measure, the list covers about 25 km each way round the viewer. */
 const UNSEEN_MAP = { width: 3700, height: 3700 };
 

@@ -19,7 +19,7 @@ const deselect = () => selectExpert(null);
 const Step = ({ to, ...props }) => <IconButton disabled={!to} onPress={goTo(to)} {...props} />;
 
 /** The selected expert. A swipe, or the arrows, goes through the others by distance. */
-export function Preview({ selected }) {
+export function Preview({ selected, style }) {
     const { t } = useTranslation();
     const user = useUser();
     const currency = useMapView((view) => view.filters.currency);
@@ -44,7 +44,7 @@ export function Preview({ selected }) {
         </>
     );
     return (
-        <View role="region" aria-label={t('map.preview.title')} style={styles.preview}>
+        <View role="region" aria-label={t('map.preview.title')} style={[styles.preview, style]}>
             <Swipeable style={styles.card} onSwipeLeft={goTo(next)} onSwipeRight={goTo(previous)}>
                 <ExpertSummary
                     showsActivity

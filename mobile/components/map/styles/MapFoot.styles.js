@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
         bottom: space.section,
         pointerEvents: 'box-none',
     },
+    inCorner: { alignSelf: 'flex-start', marginBottom: 48, marginLeft: space.xs },
     card: { ...shadows.floating, width: '100%', maxWidth: 420, alignSelf: 'center' },
     empty: { flexGrow: 0, borderRadius: radius.sheet, backgroundColor: colors.white },
 });

@@ -1,8 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { colors } from '../../../constants/theme';
+import { mapColors } from '../../../constants/mapTheme';
+import { colors, radius, space } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    scale: { pointerEvents: 'none' },
+    scale: {
+        pointerEvents: 'none',
+        padding: space.xs,
+        borderRadius: radius.bar,
+        backgroundColor: mapColors.plate,
+    },
     length: { fontSize: 12, lineHeight: 16 },
     bar: { height: 6, borderWidth: 2, borderTopWidth: 0, borderColor: colors.body },
 });
