@@ -46,7 +46,8 @@ export async function startObjectStore() {
         args: [
             'server',
             ...[`-dir=${folder}`, `-ip=${LOOPBACK}`, `-ip.bind=${LOOPBACK}`],
-            ...['-s3', '-s3.config=s3.json', '-master.volumeSizeLimitMB=64', '-volume.max=100'],
+            ...['-s3', '-s3.config=s3.json', '-s3.port.iceberg=0'],
+            ...['-master.telemetry=false', '-master.volumeSizeLimitMB=64', '-volume.max=100'],
             ...PORT_FLAGS.map((flag, index) => `${flag}=${ports[index]}`),
         ],
         folder,
