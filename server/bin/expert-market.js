@@ -60,6 +60,11 @@ moderator
     .action(from('moderators', 'listModerators'));
 
 program
+    .command('reset-code <email>')
+    .description('print a one-time code with which that person can choose a new password')
+    .action(from('passwords', 'resetCode'));
+
+program
     .command('category')
     .description('extend the list of categories')
     .command('add <key>')

@@ -1,1 +1,7 @@
-export default {};
+export default {
+    NOT_YOURSELF: 400,
+    OWN_CASE: 403,
+    ALREADY_DECIDED: 409,
+    NO_MAIL_SERVER: 409,
+    SIGN_IN_FAILED: 401,
+};

@@ -33,3 +33,7 @@ export function readSettings(schema, env) {
 
 /** Features read settings of their own from `config.env`. */
 export const readConfig = (env) => ({ ...readSettings(settings, env), env });
+
+/** Only a service on this machine may be reached without TLS. */
+export const isLoopback = (url) =>
+    ['localhost', '127.0.0.1', '[::1]'].includes(new URL(url).hostname);

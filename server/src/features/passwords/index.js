@@ -1,0 +1,1 @@
+export { issueResetCode } from './resetCodes.js';
