@@ -4,7 +4,7 @@ import { colorOfCategory } from '../../constants/mapTheme';
 import { useCategories } from '../../hooks/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
-import { pinsWithRoom } from '../../utils/map/markerLayout';
+import { byId, pinsWithRoom } from '../../utils/map/markerLayout';
 import { MapMarker } from './canvas/MapMarker';
 import { useLeaving } from './hooks/useLeaving';
 import { BALLOON_HEIGHT, BalloonFace, ClusterFace, PinFace, ViewerFace } from './MarkerFaces';
@@ -33,9 +33,17 @@ const Marker = memo(function Marker({ id, kind, lat, lng, label, isLeaving, onPr
 
 function FadingMarkers({ markers, onPress }) {
     const leaving = useLeaving(markers);
-    return [...markers, ...leaving].map((marker, at) => (
-        <Marker key={marker.id} {...marker} isLeaving={at >= markers.length} onPress={onPress} />
-    ));
+    // In a fixed order, because a phone's map takes off and puts back a marker that changes place.
+    return [...markers, ...leaving]
+        .sort(byId)
+        .map((marker) => (
+            <Marker
+                key={marker.id}
+                {...marker}
+                isLeaving={leaving.includes(marker)}
+                onPress={onPress}
+            />
+        ));
 }
 
 function priceOnPin({ priceMin, priceMax, currency }, format) {

@@ -27,7 +27,7 @@ function touches(a, b) {
     );
 }
 
-const byId = (a, b) => (a.id < b.id ? -1 : 1);
+export const byId = (a, b) => (a.id < b.id ? -1 : 1);
 
 /** The ids of the pins that have room for their text, from `texts` by id, without touching another. */
 export function pinsWithRoom(markers, texts, zoom) {

@@ -21,12 +21,18 @@ export function useLiveCard(selected) {
     const { t } = useTranslation();
     const { lat, lng } = useUser();
     const { rates } = useCatalog();
-    const { data, error, isFetchedAfterMount } = useQuery({
+    const { data, error, isFetchedAfterMount, refetch } = useQuery({
         queryKey: [LIVE_KEY, 'card', selected.id, { lat, lng }],
         queryFn: (options) => fetchExpertCard(selected.id, { signal: options.signal }),
         meta: { isTransient: true },
         gcTime: 0,
     });
+
+    // Changes outside the view are not sent, so the card is read again whenever the view moves.
+    const bbox = useMapView((view) => view.bbox);
+    useEffect(() => {
+        refetch({ cancelRefetch: false });
+    }, [bbox, refetch]);
 
     const follow = useStableCallback((card, failure) => {
         const { filters } = useMapView.getState();
