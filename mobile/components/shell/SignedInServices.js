@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
 import { stayConnected } from '../../stores/connection';
+import { useNotificationService } from '../notifications/useNotificationService';
 
 /** What runs behind every signed-in screen, for as long as one account is open. */
 export function SignedInServices() {
     useEffect(() => stayConnected(), []);
+    useNotificationService();
     return null;
 }

@@ -1,0 +1,1 @@
+export { NewStatusScreen as default } from '../../../components/statuses/NewStatusScreen';

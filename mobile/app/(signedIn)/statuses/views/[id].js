@@ -1,0 +1,1 @@
+export { StatusViewsScreen as default } from '../../../../components/statuses/StatusViewsScreen';

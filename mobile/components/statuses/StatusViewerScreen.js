@@ -1,0 +1,25 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Loaded, Screen, isGone } from '../ui';
+import { useStatuses } from './queries';
+import { StatusPlayer } from './StatusPlayer';
+
+export function StatusViewerScreen() {
+    const { t } = useTranslation();
+    const query = useStatuses(useLocalSearchParams().ownerId);
+    if (query.data?.length > 0 && !isGone(query.error))
+        return <StatusPlayer statuses={query.data} />;
+    return (
+        <Screen title={t('statuses.status')}>
+            <Loaded query={query}>
+                {() => (
+                    <EmptyState
+                        icon="time"
+                        title={t('statuses.none')}
+                        hint={t('statuses.noneHint')}
+                    />
+                )}
+            </Loaded>
+        </Screen>
+    );
+}

@@ -1,0 +1,2 @@
+export { StatusRing } from './StatusRing';
+export { StatusRow } from './StatusRow';
