@@ -1,7 +1,8 @@
 import { MAX_ZOOM } from '@expert-market/domain/mercator';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { goHome, useMapView, zoomBy } from '../../stores/mapView';
+import { useMapView, zoomBy } from '../../stores/mapView';
+import { RecentreButton } from '../location/RecentreButton';
 import { IconButton } from '../ui';
 import { ScaleBar } from './ScaleBar';
 import { styles } from './styles/MapControls.styles';
@@ -31,13 +32,7 @@ export function MapControls() {
                         onPress={() => zoomBy(-1)}
                     />
                 </View>
-                <IconButton
-                    icon="locate"
-                    variant="floating"
-                    color="primary"
-                    label={t('map.yourPoint')}
-                    onPress={() => goHome()}
-                />
+                <RecentreButton />
             </View>
         </View>
     );

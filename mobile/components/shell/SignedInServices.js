@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useGpsFollowing } from '../../hooks/useGpsFollowing';
 import { stayConnected } from '../../stores/connection';
 import { useNotificationService } from '../notifications/useNotificationService';
 
@@ -6,5 +7,6 @@ import { useNotificationService } from '../notifications/useNotificationService'
 export function SignedInServices() {
     useEffect(() => stayConnected(), []);
     useNotificationService();
+    useGpsFollowing();
     return null;
 }

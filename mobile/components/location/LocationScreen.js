@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import { confirm } from '../../stores/feedback';
+import { gpsChoice, placeChoice, saveLocation } from '../../stores/location';
+import { changeHome, useMapView } from '../../stores/mapView';
+import { useUser } from '../../stores/session';
+import { goBack } from '../../utils/navigation';
+import { Card, Content, Fill, Icon, Notice, Row, Screen, Text } from '../ui';
+import { GpsButton } from './GpsButton';
+import { PlaceSearch } from './PlaceSearch';
+
+function showNewHome() {
+    // Choosing the same city again must also bring back a map that was panned away.
+    if (useMapView.getState().camera) changeHome();
+    goBack();
+}
+
+export function LocationScreen() {
+    const { t } = useTranslation();
+    const { cityName, locationMode, profile } = useUser();
+    const [save, isSaving] = useAction(saveLocation);
+
+    async function choose(choice, message) {
+        const question = {
+            icon: 'location',
+            title: t('location.movePinTitle'),
+            message,
+            confirmLabel: t('location.movePin'),
+        };
+        if (!profile.expertMode || (await confirm(question)))
+            save(choice, { onSuccess: showNewHome });
+    }
+
+    return (
+        <Screen title={t('location.title')}>
+            <Content>
+                <Card>
+                    <Row gap="md">
+                        <Icon
+                            name={locationMode === 'gps' ? 'navigate' : 'location'}
+                            size={24}
+                            color="primary"
+                        />
+                        <Fill>
+                            <Text variant="heading">{cityName}</Text>
+                            <Text variant="caption">{t(`location.modes.${locationMode}`)}</Text>
+                        </Fill>
+                    </Row>
+                </Card>
+                {profile.expertMode && <Notice message={t('location.pinFollows')} />}
+                <GpsButton
+                    disabled={isSaving}
+                    onPoint={(point) => choose(gpsChoice(point), t('location.movePinToGps'))}
+                />
+                <PlaceSearch
+                    disabled={isSaving}
+                    onPick={(place) =>
+                        choose(placeChoice(place), t('location.movePinTo', { place: place.name }))
+                    }
+                />
+            </Content>
+        </Screen>
+    );
+}
