@@ -10,6 +10,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { confirm } from '../../stores/feedback';
 import { useUser } from '../../stores/session';
 import { goBack } from '../../utils/navigation';
+import { ReportButton } from '../safety/ReportButton';
 import { Avatar, Button, Fill, IconButton, Row, Text, useStatusBar } from '../ui';
 import { refreshStatuses } from './queries';
 import { StatusPhoto } from './StatusPhoto';
@@ -139,6 +140,14 @@ export function StatusPlayer({ statuses }) {
                         onPress={() => setFrom(previous)}
                     />
                     <Row style={styles.actions}>
+                        <ReportButton
+                            variant="onDark"
+                            targetType="status"
+                            targetId={status.id}
+                            ownerId={status.ownerId}
+                            ownerName={status.displayName}
+                            onOpenChange={setPaused}
+                        />
                         {isOwn && (
                             <OwnerActions
                                 status={status}
