@@ -1,1 +1,1 @@
-export default {};
+export default { CANNOT_MESSAGE: 403 };

@@ -12,16 +12,23 @@ export async function up(db) {
         .addColumn('contextType', 'text')
         .addColumn('contextId', 'text')
         .addColumn('lastMessageAt', 'text')
+        .addColumn('lastSeq', 'integer', zeroByDefault)
+        .addColumn('pairKey', 'text')
         .execute();
+    await addUniqueIndex(db, 'conversations', 'pairKey');
 
     await db.schema
         .createTable('conversationMembers')
         .addColumn('conversationId', 'text', childOf('conversations'))
         .addColumn('userId', 'text', childOf('users'))
+        .addColumn('partnerId', 'text')
+        .addColumn('listedAt', 'text')
+        .addColumn('unreadCount', 'integer', zeroByDefault)
         .addColumn('deliveredSeq', 'integer', zeroByDefault)
         .addColumn('readSeq', 'integer', zeroByDefault)
         .addPrimaryKeyConstraint('conversationMembers_key', ['conversationId', 'userId'])
         .execute();
+    await addIndex(db, 'conversationMembers', 'userId', 'listedAt', 'conversationId');
 
     await createRecords(db, 'messages')
         .addColumn('conversationId', 'text', childOf('conversations'))
@@ -33,10 +40,14 @@ export async function up(db) {
         .addColumn('mediaId', 'text')
         .addColumn('lat', 'double precision')
         .addColumn('lng', 'double precision')
+        .addColumn('contextType', 'text')
+        .addColumn('contextId', 'text')
+        .addColumn('erasedAt', 'text')
         .addColumn('hiddenAt', 'text')
         .execute();
     await addUniqueIndex(db, 'messages', 'conversationId', 'seq');
     await addUniqueIndex(db, 'messages', 'senderId', 'clientId');
+    await addIndex(db, 'messages', 'mediaId');
 
     await createRecords(db, 'statuses')
         .addColumn('ownerId', 'text', childOf('users'))

@@ -1,0 +1,1 @@
+export { selectPartnerIds } from './queries.js';
