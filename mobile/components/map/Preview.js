@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { followExpert, selectExpert, useMapView } from '../../stores/mapView';
-import { useUser } from '../../stores/session';
+import { MessageButton } from '../chat/MessageButton';
 import { ExpertSummary, useExpertFacts } from '../experts/ExpertSummary';
 import { Button, IconButton, Row } from '../ui';
 import { useBackButton } from './hooks/useBackButton';
@@ -21,7 +21,6 @@ const Step = ({ to, ...props }) => <IconButton disabled={!to} onPress={goTo(to)}
 /** The selected expert. A swipe, or the arrows, goes through the others by distance. */
 export function Preview({ selected, style }) {
     const { t } = useTranslation();
-    const user = useUser();
     const currency = useMapView((view) => view.filters.currency);
     const expert = useLiveCard(selected);
     const facts = useExpertFacts(expert, currency);
@@ -60,7 +59,12 @@ export function Preview({ selected, style }) {
                         style={styles.action}
                         onPress={() => openProfile(expert)}
                     />
-                    {expert.id !== user.id && null}
+                    <MessageButton
+                        userId={expert.id}
+                        contextType="profile"
+                        contextId={expert.id}
+                        style={styles.action}
+                    />
                 </Row>
             </Swipeable>
         </View>

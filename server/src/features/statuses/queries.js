@@ -1,6 +1,7 @@
 import { notFound } from '../../platform/errors.js';
 import { newestFirst } from '../../platform/pages.js';
 import { visibleTo } from '../../platform/visibility.js';
+import { selectPartnerIds } from '../chat/index.js';
 import { describeStatus, withPhotoUrl } from './answers.js';
 
 const MAX_RINGS = 50;
@@ -57,14 +58,6 @@ export async function readViews(db, owner, statusId, page) {
     const { items, nextPage } = await newestFirst(query, page, ['viewedAt', 'viewerId']);
     return { items: items.map(withPhotoUrl), nextPage };
 }
-
-const selectPartnerIds = (db, userId) =>
-    db
-        .selectFrom('conversationMembers as mine')
-        .innerJoin('conversationMembers as theirs', 'theirs.conversationId', 'mine.conversationId')
-        .select('theirs.userId')
-        .where('mine.userId', '=', userId)
-        .where('theirs.userId', '!=', userId);
 
 /** The people whom the viewer chats with that have Statuses: unseen first, then the newest. */
 export async function readRings(db, viewer) {
