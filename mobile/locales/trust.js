@@ -58,7 +58,6 @@ export default {
                 'Alerts arrive only while the app is open. What you miss waits in Activity.',
             account: 'Account',
             blocked: 'Blocked users',
-            about: 'About this service',
             links: {
                 terms: 'Terms of use',
                 privacy: 'Privacy policy',
@@ -215,7 +214,6 @@ export default {
                 'Les alertes n’arrivent que si l’application est ouverte. Le reste vous attend dans Activité.',
             account: 'Compte',
             blocked: 'Personnes bloquées',
-            about: 'À propos du service',
             links: {
                 terms: 'Conditions d’utilisation',
                 privacy: 'Politique de confidentialité',
@@ -372,7 +370,6 @@ export default {
                 'Arifa hufika tu programu ikiwa wazi. Unazokosa zinakusubiri kwenye Shughuli.',
             account: 'Akaunti',
             blocked: 'Watu waliozuiwa',
-            about: 'Kuhusu huduma hii',
             links: {
                 terms: 'Masharti ya matumizi',
                 privacy: 'Sera ya faragha',

@@ -10,6 +10,7 @@ import { applyLanguage } from '../../stores/language';
 import { queryClient } from '../../stores/queryClient';
 import { restoreSession } from '../../stores/session';
 import { ConfirmDialog } from './ConfirmDialog';
+import { CrashReporter } from './CrashReporter';
 import { Gate } from './Gate';
 import { OfflineFrame } from './OfflineFrame';
 import { Toast } from './Toast';
@@ -42,6 +43,7 @@ export function AppShell() {
                     </OfflineFrame>
                     <Toast />
                     <ConfirmDialog />
+                    <CrashReporter />
                 </QueryClientProvider>
             </KeyboardProvider>
         </GestureHandlerRootView>

@@ -5,7 +5,7 @@ import { applyLanguage } from '../../stores/language';
 import { useSession } from '../../stores/session';
 
 export const STACK_OPTIONS = { headerShown: false, animation: 'fade' };
-const GATE_PATHS = /^(welcome|onboarding|auth)\b/;
+const GATE_PATHS = /^(welcome|onboarding|auth|reset-password)\b/;
 
 function stageOf({ user }) {
     if (!user) return 'signedOut';

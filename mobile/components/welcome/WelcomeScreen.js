@@ -1,12 +1,15 @@
 import { credentials, registration } from '@expert-market/domain/accounts';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { logIn, register } from '../../api/auth';
 import { useSaveForm } from '../../hooks/useSaveForm';
-import { SubmitButton, TextField } from '../form';
+import { SubmitButton } from '../form';
 import { SampleAccounts } from '../samples/SampleAccounts';
 import { Button, LanguagePicker } from '../ui';
+import { EmailField, PasswordField } from './AccountFields';
 import { HeroPage } from './HeroPage';
+import { ProviderButtons } from './ProviderButtons';
 
 export function WelcomeScreen() {
     const { t, i18n } = useTranslation();
@@ -30,32 +33,27 @@ export function WelcomeScreen() {
             above={<LanguagePicker />}
         >
             <SampleAccounts />
-            <TextField
-                form={form}
-                name="email"
-                label={t('welcome.email')}
-                icon="mail-outline"
-                inputMode="email"
-                autoComplete="email"
-                autoCapitalize="none"
-                autoCorrect={false}
-            />
-            <TextField
+            <EmailField form={form} />
+            <PasswordField
                 form={form}
                 name="password"
                 label={t('welcome.password')}
-                hint={isNew ? t('welcome.passwordHint') : undefined}
-                icon="lock-closed-outline"
-                isSecret
-                autoComplete={isNew ? 'new-password' : 'current-password'}
-                onSubmitEditing={form.submit}
+                isNew={isNew}
             />
             <SubmitButton form={form} label={isNew ? t('welcome.register') : t('welcome.signIn')} />
+            <ProviderButtons />
             <Button
                 variant="link"
                 label={isNew ? t('welcome.toSignIn') : t('welcome.toRegister')}
                 onPress={switchMode}
             />
+            {!isNew && (
+                <Button
+                    variant="link"
+                    label={t('passwords.forgot')}
+                    onPress={() => router.push('/reset-password')}
+                />
+            )}
         </HeroPage>
     );
 }

@@ -14,3 +14,17 @@ export const addBlock = (ctx, blocker, blocked) =>
 /** Raises `account:deleted` or `account:purged`, to test a feature's answer to it alone. */
 export const raiseAccountEvent = (ctx, name, { id }) =>
     transaction(ctx, (trx) => ctx.events.emit(name, trx, { userId: id }));
+
+/** Signs a person up and gives them the right, as the operator's command does. */
+export async function signUpModerator({ ctx, signUp }, fields = { name: 'Mo Derator' }) {
+    const moderator = await signUp(fields);
+    await transaction(ctx, async (trx) => {
+        await trx
+            .updateTable('users')
+            .set({ isModerator: true })
+            .where('id', '=', moderator.id)
+            .execute();
+        markChanged(trx, moderator.id);
+    });
+    return moderator;
+}

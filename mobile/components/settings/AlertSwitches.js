@@ -1,0 +1,31 @@
+import { NOTIFICATION_TYPES } from '@expert-market/domain/notifications';
+import { useTranslation } from 'react-i18next';
+import { muteNotifications } from '../../api/account';
+import { useAction } from '../../hooks/useAction';
+import { setUser, useUser } from '../../stores/session';
+import { Menu, SwitchRow } from '../ui';
+
+/** A switch moves only once the server has saved it. */
+export function AlertSwitches() {
+    const { t } = useTranslation();
+    const user = useUser();
+    const muted = user.mutedNotifications;
+    const [save, isSaving] = useAction(muteNotifications, (saved) =>
+        setUser({ ...user, ...saved }),
+    );
+    return (
+        <Menu>
+            {NOTIFICATION_TYPES.map((type) => (
+                <SwitchRow
+                    key={type}
+                    label={t(`notifications.types.${type}`)}
+                    value={!muted.includes(type)}
+                    disabled={isSaving}
+                    onChange={(isOn) =>
+                        save(isOn ? muted.filter((other) => other !== type) : [...muted, type])
+                    }
+                />
+            ))}
+        </Menu>
+    );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../form';
+
+export function EmailField({ form }) {
+    const { t } = useTranslation();
+    return (
+        <TextField
+            form={form}
+            name="email"
+            label={t('welcome.email')}
+            icon="mail-outline"
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+        />
+    );
+}
+
+export function PasswordField({ form, isNew, ...props }) {
+    const { t } = useTranslation();
+    return (
+        <TextField
+            form={form}
+            hint={isNew ? t('welcome.passwordHint') : undefined}
+            icon="lock-closed-outline"
+            isSecret
+            autoComplete={isNew ? 'new-password' : 'current-password'}
+            onSubmitEditing={form.submit}
+            {...props}
+        />
+    );
+}
