@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { expect, test } from '../support/fixtures.js';
+import { clusters, mapReady, pins } from '../support/map.js';
 
 const LABEL = 'Sample world: these people are invented';
 
@@ -22,7 +23,22 @@ test.describe('the sample world', () => {
         await server.stop();
         await server.start();
         await client.click();
-        await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
+        await mapReady(page);
         await expect(page.getByText(LABEL)).toBeVisible();
+
+        const count = page.getByTestId('map-count');
+        await expect(count).toHaveText(/^\d{2,} experts here$/);
+        await expect(count, 'experts come and go').not.toHaveText(await count.innerText(), {
+            timeout: 90_000,
+        });
+    });
+
+    test('has pins for a newcomer in any city', async ({ open, server }) => {
+        const newcomer = await server.signUp({ at: null });
+        const [city] = (await newcomer.get('/places', { q: 'Reykjavik' })).items;
+        await newcomer.put('/me/location', { mode: 'manual', placeId: city.id });
+        const page = await open(newcomer);
+        await mapReady(page);
+        await expect(pins(page).or(clusters(page)).nth(3)).toBeVisible();
     });
 });

@@ -11,7 +11,7 @@ Settings come from the environment. The main ones:
   DATA_DIR       folder of the SQLite database and the media files (./data)
   DATABASE_URL   postgres://… to use PostgreSQL instead
   REDIS_URL      redis://… when several servers share the work
-All are listed in docs/operating.md.`;
+The rest are in docs/operating.md.`;
 
 /** An action that loads its module only when run, and prints what it returns. */
 const from =

@@ -6,7 +6,7 @@ import { findSamplesNear, isExpert, isExtra } from './queries.js';
 import { createRandom } from './random.js';
 
 const NEAR_KM = 20;
-const NEAREST_THAT_COME_AND_GO = 8;
+const NEAREST_THAT_COME_AND_GO = 5;
 const PHOTOS_A_TURN = 25;
 
 // Ids are random, so their digits pick the same people on every run. The featured start with 0.
