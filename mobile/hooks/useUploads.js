@@ -14,7 +14,8 @@ export function useUploads({ purpose, onUploaded, onBusyChange }) {
     const queue = useRef(Promise.resolve());
     const deliver = useStableCallback(onUploaded);
     const reportBusy = useStableCallback((isBusy) => onBusyChange?.(isBusy));
-    const isBusy = uploads.some((upload) => !upload.error);
+    // A failed one counts too, so that no form is sent without a file that its author chose.
+    const isBusy = uploads.length > 0;
 
     useEffect(() => {
         reportBusy(isBusy);

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { socket } from '../../api/socket';
 import { useSilencedConversation } from '../../hooks/useSilencedConversation';
 import { useFeedback } from '../../stores/feedback';
+import { useTabBadges } from '../../stores/tabBadges';
 import { renderSignedIn } from '../../testing/render';
 import { NotificationsScreen } from './NotificationsScreen';
 import { useNotificationService } from './useNotificationService';
@@ -60,8 +61,12 @@ function OpenConversation() {
 
 test('the device is registered, and a push raises a banner unless its conversation is open', async () => {
     const register = jest.fn(() => ({}));
-    await renderSignedIn(<OpenConversation />, { 'POST /devices': register });
+    await renderSignedIn(<OpenConversation />, {
+        'POST /devices': register,
+        'GET /notifications/unread': () => ({ unreadCount: 3 }),
+    });
     await waitFor(() => expect(register).toHaveBeenCalledTimes(1), { timeout: 20_000 });
+    await waitFor(() => expect(useTabBadges.getState().notifications).toBe(3), { timeout: 20_000 });
     const push = (fields) =>
         act(() =>
             socket

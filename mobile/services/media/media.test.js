@@ -1,9 +1,18 @@
 import { MEDIA_LIMITS, MEGABYTE } from '@expert-market/domain/media';
 import { LANGUAGES } from '@expert-market/domain/languages';
+import { Image } from 'expo-image';
 import * as ImagePicker from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import i18n from '../../locales/i18n';
-import { discardFile, formPartOf, keepFile, openDocument, pickPhotos, pickVideo } from '.';
+import {
+    discardFile,
+    forgetDownloads,
+    formPartOf,
+    keepFile,
+    openDocument,
+    pickPhotos,
+    pickVideo,
+} from '.';
 
 const mockSizes = new Map();
 
@@ -11,6 +20,9 @@ jest.mock('expo-image-picker', () => ({
     launchCameraAsync: jest.fn(),
     launchImageLibraryAsync: jest.fn(),
     requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-image', () => ({
+    Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
@@ -89,6 +101,13 @@ test("a document is handed to the phone's viewers under its own name", async () 
     expect(shareAsync).toHaveBeenCalledWith('file:///cache/documents/cv.pdf', {
         mimeType: 'application/pdf',
     });
+});
+
+test('downloads can be forgotten', async () => {
+    await openDocument({ bytes: new ArrayBuffer(3), fileName: 'cv.pdf' });
+    await forgetDownloads();
+    expect(mockSizes.has('file:///cache/documents')).toBe(false);
+    expect(Image.clearDiskCache).toHaveBeenCalled();
 });
 
 test.each(LANGUAGES)('each refusal names its limit in %s', (lng) => {
