@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { MAX_LIVE_STATUSES } from '@expert-market/domain/statuses';
 import { assertFilesDeleted, fetchMedia, uploadPhoto } from '../../testing/media.js';
@@ -142,4 +143,25 @@ test("deleting an account removes its Statuses and its views of others'", async 
     await raiseAccountEvent(ctx, 'account:deleted', leaver);
     await assertFilesDeleted(ctx, theirs.photo);
     assert.deepEqual((await other.get(`/statuses/${others.id}/views`)).items, []);
+});
+
+test('the rings are of people one chats with, unseen first', async () => {
+    const [viewer, unseen, seen, stranger] = await Promise.all(
+        [1, 2, 3, 4].map(() => server.signUp()),
+    );
+    for (const partner of [unseen, seen]) {
+        const { id: conversationId } = await viewer.post('/conversations', { userId: partner.id });
+        const message = { conversationId, clientId: randomUUID(), kind: 'text', body: 'Hello' };
+        await (await partner.connect()).emitWithAck('message:send', message);
+    }
+    for (const owner of [unseen, unseen, stranger, viewer]) await post(owner);
+    await viewer.post(`/statuses/${(await post(seen)).id}/view`);
+    const { items } = await viewer.get('/statuses/rings');
+    assert.deepEqual(
+        items.map(({ ownerId, count, unseenCount }) => [ownerId, count, unseenCount]),
+        [
+            [unseen.id, 2, 2],
+            [seen.id, 1, 0],
+        ],
+    );
 });
