@@ -16,15 +16,13 @@ export function directWrites(ctx) {
             write([id], (trx) => trx.updateTable('profiles').set(values).where('userId', '=', id)),
         addService: (profileId, name) =>
             write([profileId], (trx) =>
-                trx
-                    .insertInto('services')
-                    .values({
-                        id: randomUUID(),
-                        createdAt: now(),
-                        profileId,
-                        name,
-                        priceUnit: 'fixed',
-                    }),
+                trx.insertInto('services').values({
+                    id: randomUUID(),
+                    createdAt: now(),
+                    profileId,
+                    name,
+                    priceUnit: 'fixed',
+                }),
             ),
         block: (blockerId, blockedId) =>
             write([blockerId, blockedId], (trx) =>
