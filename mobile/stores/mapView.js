@@ -16,6 +16,7 @@ import { useSession } from './session';
 
 const STORAGE_KEY = 'map-view';
 const HOME_ZOOM = 12.5;
+const VISIT_ZOOMS = { city: 11.5, region: 9 };
 const CLOSEST_HOME_ZOOM = 15;
 /** Square points for each expert at which most of them are pins rather than clusters. */
 const ROOM_FOR_A_PIN = 11_000;
@@ -107,6 +108,12 @@ export function applyFilters(filters, camera = cameraFor(filters)) {
 export function takeWayOut({ patch, bbox }) {
     const { filters, size } = getState();
     applyFilters({ ...filters, ...patch }, bbox && cameraToFit(bbox, size));
+}
+
+/** Looks at another place without moving the viewer, whose distance limit would hide it all. */
+export function visitPlace(place, patch) {
+    const camera = cameraAt(place, VISIT_ZOOMS[place.kind]);
+    applyFilters({ ...getState().filters, distance: null, ...patch }, camera);
 }
 
 export const setSort = (sort) => setState({ sort });

@@ -1,3 +1,55 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useMapAnswer } from '../../stores/mapAnswer';
+import { applyFilters, useMapView, viewFor, visitPlace } from '../../stores/mapView';
+import { FilterButton, FilterChips, FilterSheet } from '../filters';
+import { CityChip } from '../location/CityChip';
+import { SearchBar } from '../search/SearchBar';
+import { Row } from '../ui';
+import { styles } from './styles/MapHeader.styles';
+
+const NO_PINS = [];
+
+function MapFilterSheet({ filters, onClose }) {
+    const savedPins = useMapAnswer(({ answer }) => answer?.pins ?? NO_PINS);
+    return (
+        <FilterSheet
+            surface="map"
+            filters={filters}
+            viewFor={viewFor}
+            savedPins={savedPins}
+            onApply={applyFilters}
+            onClose={onClose}
+        />
+    );
+}
+
 export function MapHeader() {
-    return null;
+    const filters = useMapView((view) => view.filters);
+    const isFramed = useMapView((view) => view.bbox !== null);
+    const [isFiltering, setFiltering] = useState(false);
+    return (
+        <View style={styles.header}>
+            <Row style={styles.gutter}>
+                <SearchBar
+                    words={filters.q}
+                    onWords={(q) => applyFilters({ ...filters, q })}
+                    onCategory={(key) => applyFilters({ ...filters, q: null, category: [key] })}
+                    onPlace={visitPlace}
+                />
+                <FilterButton filters={filters} onPress={() => setFiltering(true)} />
+            </Row>
+            <FilterChips
+                surface="map"
+                filters={filters}
+                style={styles.gutter}
+                onChange={applyFilters}
+            >
+                <CityChip />
+            </FilterChips>
+            {isFiltering && isFramed && (
+                <MapFilterSheet filters={filters} onClose={() => setFiltering(false)} />
+            )}
+        </View>
+    );
 }
