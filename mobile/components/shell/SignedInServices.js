@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useGpsFollowing } from '../../hooks/useGpsFollowing';
+import { useFreshListings } from '../../hooks/useListings';
 import { stayConnected } from '../../stores/connection';
 import { useNotificationService } from '../notifications/useNotificationService';
 
@@ -8,5 +9,6 @@ export function SignedInServices() {
     useEffect(() => stayConnected(), []);
     useNotificationService();
     useGpsFollowing();
+    useFreshListings();
     return null;
 }

@@ -1,0 +1,71 @@
+import { JOB_SCOPES, newJob } from '@expert-market/domain/jobs';
+import { useTranslation } from 'react-i18next';
+import { useSaveForm } from '../../hooks/useSaveForm';
+import {
+    AmountField,
+    CategoryField,
+    ChoiceField,
+    CurrencyField,
+    SwitchField,
+    TextField,
+    useField,
+} from '../form';
+import { ListingForm, valuesFor } from '../listings/ListingForm';
+import { PlaceField } from '../location/PlaceField';
+import { Fill, Labelled, Menu, Row } from '../ui';
+import { DateInput } from './DateInput';
+
+function DeadlineField({ form }) {
+    const { t } = useTranslation();
+    const { value, onChange, problem } = useField(form, 'deadline');
+    const label = t('jobs.deadline');
+    return (
+        <Labelled label={label} hint={t('jobs.deadlineHint')} problem={problem}>
+            <DateInput label={label} value={value} onChange={onChange} />
+        </Labelled>
+    );
+}
+
+/** `job` gives the first values; it has a `cityName` beside its `placeId`. */
+export function JobForm({ job, save, onSaved, ...page }) {
+    const { t } = useTranslation();
+    const form = useSaveForm({
+        schema: newJob,
+        defaultValues: valuesFor(newJob, job),
+        save,
+        onSaved,
+    });
+    const scopes = JOB_SCOPES.map((value) => ({ value, label: t(`jobs.scopes.${value}`) }));
+    return (
+        <ListingForm form={form} {...page}>
+            <TextField form={form} name="title" label={t('listings.title')} />
+            <TextField multiline form={form} name="description" label={t('listings.description')} />
+            <CategoryField form={form} name="category" label={t('listings.category')} />
+            <PlaceField
+                form={form}
+                name="placeId"
+                label={t('jobs.city')}
+                placeName={job.cityName}
+            />
+            <Menu>
+                <SwitchField
+                    form={form}
+                    name="remote"
+                    icon="laptop"
+                    label={t('jobs.canBeRemote')}
+                />
+            </Menu>
+            <ChoiceField form={form} name="scope" label={t('jobs.scope')} options={scopes} />
+            <Row gap="md" alignsTop>
+                <Fill>
+                    <AmountField form={form} name="payMin" label={t('jobs.payMin')} />
+                </Fill>
+                <Fill>
+                    <AmountField form={form} name="payMax" label={t('jobs.payMax')} />
+                </Fill>
+            </Row>
+            <CurrencyField form={form} />
+            <DeadlineField form={form} />
+        </ListingForm>
+    );
+}

@@ -1,0 +1,114 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { useRouteJob } from '../../hooks/useListings';
+import { useIsOffline } from '../../stores/connection';
+import { useUser } from '../../stores/session';
+import { STATE_TONES } from '../applications/StateTag';
+import { MessageButton } from '../chat/MessageButton';
+import { Fact } from '../listings/Fact';
+import { PersonLink } from '../listings/PersonLink';
+import { RecordScreen } from '../listings/RecordScreen';
+import { ReportButton } from '../safety/ReportButton';
+import { Button, Card, Content, IconButton, Notice, Screen, Section, Text } from '../ui';
+import { JobTags, Pay } from './JobCard';
+
+function NextStep({ job, isOwn }) {
+    const { t } = useTranslation();
+    const isOffline = useIsOffline();
+    const { id, myApplication, applicationCount: count } = job;
+    const open = (path) => () => router.push(path);
+    if (isOwn) {
+        const label = t('jobs.applicants', { total: count });
+        return <Button icon="people" label={label} onPress={open(`/jobs/${id}/applicants`)} />;
+    }
+    if (myApplication) {
+        const state = t(`applications.states.${myApplication.state}`);
+        return (
+            <>
+                <Notice
+                    tone={STATE_TONES[myApplication.state]}
+                    message={t('jobs.applied', { state })}
+                />
+                <Button
+                    variant="tinted"
+                    label={t('jobs.seeApplication')}
+                    onPress={open(`/applications/${myApplication.id}`)}
+                />
+            </>
+        );
+    }
+    if (job.state === 'closed') return <Notice tone="neutral" message={t('errors.JOB_CLOSED')} />;
+    return (
+        <Button label={t('jobs.apply')} disabled={isOffline} onPress={open(`/jobs/${id}/apply`)} />
+    );
+}
+
+function JobPage({ job }) {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const { id, posterId, posterName, deadline } = job;
+    const isOwn = posterId === useUser().id;
+    const action = isOwn ? (
+        <IconButton
+            icon="create-outline"
+            variant="filled"
+            label={t('jobs.edit')}
+            onPress={() => router.push(`/jobs/${id}/edit`)}
+        />
+    ) : (
+        <ReportButton targetType="job" targetId={id} ownerId={posterId} ownerName={posterName} />
+    );
+    return (
+        <Screen
+            title={t('jobs.one')}
+            actions={action}
+            footer={<NextStep job={job} isOwn={isOwn} />}
+        >
+            <Content>
+                <Card>
+                    <Text variant="title" role="heading" aria-level={2}>
+                        {job.title}
+                    </Text>
+                    <JobTags job={job} />
+                    <Pay job={job} />
+                    <Fact icon="location-outline" parts={[`${job.cityName}, ${job.countryCode}`]} />
+                    <Fact
+                        icon="calendar-outline"
+                        parts={[deadline && t('jobs.applyBy', { date: format.date(deadline) })]}
+                    />
+                </Card>
+                <Section title={t('listings.description')}>
+                    <Text selectable>{job.description}</Text>
+                </Section>
+                <Card>
+                    <PersonLink
+                        id={posterId}
+                        name={posterName}
+                        photoUrl={job.posterPhotoUrl}
+                        caption={t('listings.posted', { age: format.age(job.createdAt) })}
+                    />
+                    {!isOwn && (
+                        <MessageButton
+                            variant="tinted"
+                            userId={posterId}
+                            contextType="job"
+                            contextId={id}
+                            label={t('listings.message')}
+                        />
+                    )}
+                </Card>
+                <Text variant="caption">{t('listings.noPayments')}</Text>
+            </Content>
+        </Screen>
+    );
+}
+
+export function JobScreen() {
+    const { t } = useTranslation();
+    return (
+        <RecordScreen title={t('jobs.one')} query={useRouteJob()}>
+            {(job) => <JobPage job={job} />}
+        </RecordScreen>
+    );
+}

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { Card, Photo, Price, Tag, Text } from '../ui';
+import { styles } from './styles/ItemTile.styles';
+
+/** The props that make a PagedList a grid of tiles. */
+export const TILE_GRID = { numColumns: 2, columnWrapperStyle: styles.columns };
+
+export function ItemTile({ item, currency }) {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const { price, cityName, distanceKm } = item;
+    const place = [cityName, distanceKm >= 1 && format.distance(distanceKm)]
+        .filter(Boolean)
+        .join(' · ');
+    const hidden = item.state === 'hidden' && t('showcase.hidden');
+    const spoken = [item.title, hidden, format.priceRange(price, price, item.currency), place];
+    return (
+        <View style={styles.cell}>
+            <Card
+                label={spoken.filter(Boolean).join(', ')}
+                style={styles.tile}
+                onPress={() => router.push(`/showcase/${item.id}`)}
+            >
+                <Photo url={item.thumbnails[0]} style={styles.photo} />
+                <View style={styles.words}>
+                    {hidden && <Tag tone="neutral" icon="eye-off" label={hidden} />}
+                    <Text variant="label" numberOfLines={2}>
+                        {item.title}
+                    </Text>
+                    <Price min={price} max={price} currency={item.currency} shownIn={currency} />
+                    <Text variant="caption" numberOfLines={2}>
+                        {place}
+                    </Text>
+                </View>
+            </Card>
+        </View>
+    );
+}
