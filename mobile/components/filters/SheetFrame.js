@@ -65,6 +65,8 @@ export function SheetFrame({ onClose, children }) {
                             enableDynamicSizing={false}
                             enableContentPanningGesture={false}
                             enableOverDrag={false}
+                            // Else it keeps spare height below, which a browser scrolls into view on focus.
+                            overDragResistanceFactor={0}
                             activeOffsetY={UP_OR_DOWN}
                             failOffsetX={SIDEWAYS}
                             backgroundComponent={Ground}
