@@ -1,13 +1,15 @@
 import { CLEARED } from '@expert-market/domain/filterRules';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { listsExperts } from '../../api/filters';
 import { useCategories } from '../../hooks/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
 import { activeCriteria, settleDraft, toggled } from '../../utils/filters/draft';
-import { Chip } from '../ui';
+import { Chip, ChipGroup } from '../ui';
 import { styles } from './styles/FilterChips.styles';
+
+const WRAPS_FROM = 860;
 
 /** Each applied filter as `{ key, icon, label, patch }`, where `patch` takes it off. */
 function useApplied(filters, surface) {
@@ -39,6 +41,22 @@ function useApplied(filters, surface) {
     );
 }
 
+/** One scrolling line on a phone. A mouse cannot swipe, so a wide window wraps instead. */
+function Strip({ style, children }) {
+    if (useWindowDimensions().width >= WRAPS_FROM)
+        return <ChipGroup style={style}>{children}</ChipGroup>;
+    return (
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.scroller}
+            contentContainerStyle={[styles.chips, style]}
+        >
+            {children}
+        </ScrollView>
+    );
+}
+
 /** The applied filters, each removed by a tap. `children` lead the row. */
 export function FilterChips({ surface, filters, onChange, style, children }) {
     const { t } = useTranslation();
@@ -47,12 +65,7 @@ export function FilterChips({ surface, filters, onChange, style, children }) {
     const change = (patch) => onChange(settleDraft({ ...filters, ...patch }, localCurrency));
     if (applied.length === 0 && !listsExperts(surface) && !children) return null;
     return (
-        <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            style={styles.scroller}
-            contentContainerStyle={[styles.chips, style]}
-        >
+        <Strip style={style}>
             {children}
             {applied.map(({ key, icon, label, patch }) => (
                 <Chip
@@ -74,6 +87,6 @@ export function FilterChips({ surface, filters, onChange, style, children }) {
                     onPress={() => change({ verified: !filters.verified })}
                 />
             )}
-        </ScrollView>
+        </Strip>
     );
 }

@@ -52,8 +52,8 @@ export function SheetFrame({ onClose, children }) {
             onRequestClose={onClose}
         >
             <GestureHandlerRootView style={styles.scrim}>
-                <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onClose} />
-                <KeyboardAvoidingView behavior="padding" style={styles.column}>
+                <KeyboardAvoidingView behavior="padding" style={styles.room}>
+                    <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onClose} />
                     <View style={styles.stage}>
                         <BottomSheet
                             accessible={false}

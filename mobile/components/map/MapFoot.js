@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { isPassing } from '../../api/http';
 import { useIsOffline } from '../../stores/connection';
 import { useMapAnswer } from '../../stores/mapAnswer';
@@ -11,6 +11,9 @@ import { useShownMarkers } from './hooks/useLiveMarkers';
 import { MapControls } from './MapControls';
 import { Preview } from './Preview';
 import { styles } from './styles/MapFoot.styles';
+
+/** On a shorter screen the controls give their room to the card. */
+const TALL_FROM = 700;
 
 function Failure({ error }) {
     const { t } = useTranslation();
@@ -35,6 +38,7 @@ export function MapFoot({ isWide }) {
     const error = useMapAnswer((state) => state.error);
     const isOffline = useIsOffline();
     const { total } = useShownMarkers();
+    const isTall = useWindowDimensions().height >= TALL_FROM;
     if (isListOpen && !isWide) return null;
 
     let card = null;
@@ -49,7 +53,7 @@ export function MapFoot({ isWide }) {
     }
     return (
         <>
-            {(isWide || !selected) && (
+            {(isWide || !card || (isTall && !selected)) && (
                 <View style={isWide ? styles.behind : styles.above}>
                     <MapControls />
                 </View>

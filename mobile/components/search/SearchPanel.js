@@ -41,9 +41,14 @@ export function SearchPanel({ words, onWords, onCategory, onPlace, onClose }) {
             onShow={() => input.current?.focus()}
         >
             <SafeAreaProvider style={styles.scrim}>
-                <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onClose} />
                 <KeyboardAvoidingView behavior="padding" style={styles.layer}>
                     <SafeAreaView style={styles.layer}>
+                        <Pressable
+                            aria-hidden
+                            tabIndex={-1}
+                            style={styles.outside}
+                            onPress={onClose}
+                        />
                         <View style={styles.panel}>
                             <Row>
                                 <Fill>

@@ -4,8 +4,8 @@ import { colors, column, radius, space } from '../../../constants/theme';
 export const styles = StyleSheet.create({
     scrim: { flex: 1, backgroundColor: colors.scrim },
     outside: { ...StyleSheet.absoluteFillObject },
-    column: { ...column, flex: 1, maxWidth: 560, pointerEvents: 'box-none' },
-    stage: { flex: 1, pointerEvents: 'box-none' },
+    room: { flex: 1 },
+    stage: { ...column, flex: 1, maxWidth: 560, pointerEvents: 'box-none' },
     ground: {
         borderTopLeftRadius: radius.sheet,
         borderTopRightRadius: radius.sheet,

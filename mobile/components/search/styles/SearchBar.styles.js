@@ -13,7 +13,7 @@ export const styles = StyleSheet.create({
     words: { flex: 1 },
     scrim: { backgroundColor: colors.scrim },
     outside: { ...StyleSheet.absoluteFillObject },
-    layer: { flex: 1, pointerEvents: 'box-none' },
+    layer: { flex: 1 },
     panel: { flex: 1, gap: space.sm, maxWidth: 520, padding: space.md, pointerEvents: 'box-none' },
     input: { borderRadius: radius.card, backgroundColor: colors.white },
     close: disc(50),

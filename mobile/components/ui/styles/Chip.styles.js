@@ -15,7 +15,7 @@ export const styles = StyleSheet.create({
     },
     selected: { backgroundColor: colors.primary, borderColor: colors.primary },
     text: { flexShrink: 1 },
-    count: { fontSize: 12 },
+    count: { fontSize: 12, paddingLeft: 6, borderLeftWidth: 1, borderColor: colors.line },
     group: { ...row, flexWrap: 'wrap', columnGap: space.sm },
     scroller: { flexGrow: 0, flexShrink: 0 },
     tabs: { gap: space.sm },
