@@ -22,6 +22,9 @@ const API_POLICY = {
     directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
 };
 
+// An answer this small compresses in less time than setting up a stream for it takes.
+const COMPRESSION = { globalDecompression: false, syncThreshold: 32 * 1024 };
+
 const OPEN_API = {
     info: { title: 'Expert Market', version: manifest.version },
     components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
@@ -29,18 +32,24 @@ const OPEN_API = {
 };
 
 /** Each folder under features/ with a plugin.js is loaded as `plugin(api, ctx)`. */
+async function importPlugins() {
+    const plugins = [];
+    for (const feature of readdirSync(FEATURES)) {
+        const entry = new URL(`${feature}/plugin.js`, FEATURES);
+        if (existsSync(entry)) plugins.push((await import(entry)).default);
+    }
+    return plugins;
+}
+
 async function serveApi(api, ctx) {
     await api.register(helmet, { contentSecurityPolicy: API_POLICY });
-    await api.register(compress, { globalDecompression: false });
+    await api.register(compress, COMPRESSION);
     guardRoutes(api, ctx);
     api.setNotFoundHandler(() => Promise.reject(notFound()));
     api.get('/health', { config: { access: 'public' } }, () => ({ status: 'ok' }));
     api.get('/openapi.json', { config: { access: 'public' } }, () => api.swagger());
 
-    for (const feature of readdirSync(FEATURES)) {
-        const entry = new URL(`${feature}/plugin.js`, FEATURES);
-        if (!existsSync(entry)) continue;
-        const { default: plugin } = await import(entry);
+    for (const plugin of ctx.config.plugins ?? (await importPlugins())) {
         await api.register(async (scope) => plugin(scope, ctx));
     }
 }

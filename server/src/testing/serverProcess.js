@@ -9,7 +9,7 @@ export const COMMAND = path.resolve(import.meta.dirname, '../../bin/expert-marke
 export async function spawnServer(settings, args = [COMMAND, 'serve']) {
     const child = spawn(process.execPath, args, {
         env: { PORT: '0', RATE_LIMIT_FACTOR: '1000', LOG_LEVEL: 'error', ...settings },
-        stdio: ['ignore', 'pipe', 'inherit'],
+        stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
     });
     const exited = once(child, 'exit');
     const address = await new Promise((resolve, reject) => {
@@ -22,6 +22,7 @@ export async function spawnServer(settings, args = [COMMAND, 'serve']) {
     });
     return {
         address,
+        child,
         pid: child.pid,
         port: new URL(address).port,
         async stop(signal = 'SIGTERM') {

@@ -22,7 +22,11 @@ const sharedList = shared((json) => JSON.parse(json).map(sharedText));
 const sharedWords = shared((text) => wordsOf(text).map(sharedText));
 const SERVICE_SEPARATOR = '\n';
 
-export const nameWords = ({ displayName }) => displayName.split(' ').flatMap(sharedWords);
+export function nameWords({ displayName }) {
+    const words = [];
+    for (const part of displayName.split(' ')) words.push(...sharedWords(part));
+    return words;
+}
 
 const wordsOfWork = shared((work) => {
     const [titlesJson, ...services] = work.split(SERVICE_SEPARATOR);

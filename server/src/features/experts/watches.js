@@ -4,8 +4,8 @@ import { describeFailure } from '../../platform/errors.js';
 const TURN_MS = 8;
 /** A watch rests this long after an update, or longer if it is costly, so that bursts merge. */
 const MIN_REST_MS = 50;
-const MAX_REST_MS = 2000;
-const REST_PER_MS_SPENT = 200;
+const MAX_REST_MS = 1000;
+const REST_PER_MS_SPENT = 20;
 const SLOW_READER_RETRY_MS = 250;
 
 /** Packets still queued mean a slow reader. It is sent nothing more, and later one merged update. */

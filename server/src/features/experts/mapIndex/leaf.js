@@ -54,7 +54,7 @@ function byStartingPrice(experts, rates) {
 export class Leaf {
     constructor(unordered, rates) {
         const experts = byStartingPrice(unordered, rates);
-        const ranges = experts.flatMap((expert) => usdRange(expert, rates) ?? []);
+        const ranges = experts.map((expert) => usdRange(expert, rates)).filter(Boolean);
         this.experts = experts;
         this.priceLow = column(Float64Array, ranges, (range) => range.low);
         this.priceHigh = column(Float64Array, ranges, (range) => range.high);

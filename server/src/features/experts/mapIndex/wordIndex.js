@@ -1,3 +1,4 @@
+import { firstAtLeast } from '../../../platform/sortedLists.js';
 import { addRow } from './rowSets.js';
 
 /** The words of a leaf's rows, sorted, so that all words with one prefix sit together. */
@@ -23,23 +24,12 @@ export class WordIndex {
         });
     }
 
-    #firstFrom(text) {
-        let low = 0;
-        let high = this.words.length;
-        while (low < high) {
-            const middle = (low + high) >> 1;
-            if (this.words[middle] < text) low = middle + 1;
-            else high = middle;
-        }
-        return low;
-    }
-
     /** Adds to a mask the rows that have a word in a range from `wordRange`. */
     addRows(mask, { from, until }) {
         const { words, starts, rows } = this;
-        const first = this.#firstFrom(from);
+        const first = firstAtLeast(words, from);
         if (first === words.length || words[first] >= until) return;
-        const end = starts[this.#firstFrom(until)];
+        const end = starts[firstAtLeast(words, until)];
         for (let at = starts[first]; at < end; at++) addRow(mask, rows[at]);
     }
 }
