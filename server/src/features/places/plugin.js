@@ -1,6 +1,7 @@
 import { latitude, listOf, longitude } from '@expert-market/domain/fields';
 import { placeQuery } from '@expert-market/domain/location';
 import * as z from 'zod';
+import { nameTable, placeTable } from './bundledData.js';
 import { countryName } from './countries.js';
 import { searchPlaces } from './search.js';
 
@@ -18,6 +19,10 @@ const placeAnswer = z.object({
 });
 
 export default function placesPlugin(api) {
+    // Unpacked now, since on the first request it would stall every other.
+    placeTable();
+    nameTable();
+
     api.get(
         '/places',
         { schema: { querystring: placeQuery, response: { 200: listOf(placeAnswer) } } },
