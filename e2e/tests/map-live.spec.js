@@ -125,8 +125,9 @@ test('offline, saved pins stay and can be filtered; back online, the map catches
     await senior.put('/me/expert-mode', { on: false });
     await addExpert(server, 'Newcomer', { east: -1, yearsExperience: 20 });
     await page.context().setOffline(false);
-    await mapReady(page);
     await expect.poll(() => listedNames(page)).toEqual(['Newcomer']);
+    await page.getByRole('button', { name: /Hide the list$/ }).click();
+    await mapReady(page);
     await expect(pins(page)).toHaveAccessibleName(/^Newcomer/);
 });
 
