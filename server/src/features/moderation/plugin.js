@@ -1,11 +1,17 @@
-import { idParams, listOf } from '@expert-market/domain/fields';
-import { newReport, reportDecision, reportQuery } from '@expert-market/domain/moderation';
-import { createOnce } from '../../platform/transaction.js';
+import { idParams, listOf, pageQuery } from '@expert-market/domain/fields';
+import {
+    newReport,
+    reportDecision,
+    reportQuery,
+    verificationDecision,
+} from '@expert-market/domain/moderation';
+import { createOnce, transaction } from '../../platform/transaction.js';
 import { allowMediaAccess } from '../media/index.js';
-import { reportAnswer, reportCase } from './answers.js';
+import { reportAnswer, reportCase, verificationCase } from './answers.js';
 import { decideReport } from './decisions.js';
 import { listReports } from './reportQueue.js';
 import { fileReport, isReportedMedia, removeReportsOf } from './reports.js';
+import { decideRequest, listPendingRequests } from './verificationQueue.js';
 
 const TARGET_BY_PURPOSE = {
     avatar: 'profile',
@@ -48,6 +54,21 @@ export default function moderationPlugin(api, ctx) {
         },
     );
 
+    api.get(
+        '/moderation/verification-requests',
+        forModerators({ querystring: pageQuery, response: { 200: listOf(verificationCase) } }),
+        ({ viewer, query }) => listPendingRequests(ctx.db, viewer, query.page),
+    );
+
+    api.patch(
+        '/moderation/verification-requests/:id',
+        forModerators({ params: idParams, body: verificationDecision }),
+        async ({ viewer, params, body }, reply) => {
+            await transaction(ctx, (trx) => decideRequest(ctx, trx, viewer, params.id, body));
+            return reply.code(204).send();
+        },
+    );
+
     for (const [purpose, targetType] of Object.entries(TARGET_BY_PURPOSE)) {
         allowMediaAccess(
             ctx,
@@ -55,5 +76,6 @@ export default function moderationPlugin(api, ctx) {
             (viewer, media) => viewer.isModerator && isReportedMedia(ctx.db, media, targetType),
         );
     }
+    allowMediaAccess(ctx, 'verification', (viewer) => viewer.isModerator);
     ctx.events.on('account:purged', removeReportsOf);
 }
