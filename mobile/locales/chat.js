@@ -6,6 +6,7 @@ export default {
             OUTBOX_UNWRITABLE:
                 'This device could not save the message. Free some space and try again.',
             MICROPHONE_UNAVAILABLE: 'The microphone is not available. Allow it in your settings.',
+            NO_MAPS_APP: 'No maps app could be opened.',
         },
         chat: {
             message: 'Message',
@@ -59,18 +60,17 @@ export default {
                 play: 'Play voice message',
                 pause: 'Pause',
                 recording: 'Recording',
-                full: 'Time is up. Send or cancel.',
+                stopped: 'Stopped. Send or cancel.',
             },
             pin: {
                 open: 'Open in maps',
                 finding: 'Finding where you are…',
-                notFound:
-                    'Your position was not found. Turn location on, allow it for this app, and try again.',
                 warning: '{{name}} will see this exact spot.',
                 send: 'Send this location',
             },
-            options: 'Message options',
             reportMessage: 'Report this message',
+            dropInquiry: 'Write without this card',
+            messages: 'Messages',
         },
     },
     fr: {
@@ -81,6 +81,7 @@ export default {
                 'Cet appareil n’a pas pu enregistrer le message. Libérez de l’espace et réessayez.',
             MICROPHONE_UNAVAILABLE:
                 'Le micro n’est pas disponible. Autorisez-le dans vos réglages.',
+            NO_MAPS_APP: 'Aucune application de cartes n’a pu s’ouvrir.',
         },
         chat: {
             message: 'Écrire',
@@ -134,18 +135,17 @@ export default {
                 play: 'Écouter le message vocal',
                 pause: 'Pause',
                 recording: 'Enregistrement',
-                full: 'Durée maximale. Envoyez ou annulez.',
+                stopped: 'Arrêté. Envoyez ou annulez.',
             },
             pin: {
                 open: 'Ouvrir dans une carte',
                 finding: 'Recherche de votre position…',
-                notFound:
-                    'Votre position est introuvable. Activez la localisation, autorisez-la pour cette application et réessayez.',
                 warning: '{{name}} verra cet endroit exact.',
                 send: 'Envoyer cette position',
             },
-            options: 'Options du message',
             reportMessage: 'Signaler ce message',
+            dropInquiry: 'Écrire sans cette fiche',
+            messages: 'Messages',
         },
     },
     sw: {
@@ -155,6 +155,7 @@ export default {
             OUTBOX_UNWRITABLE:
                 'Kifaa hiki hakikuweza kuhifadhi ujumbe. Futa vitu upate nafasi kisha ujaribu tena.',
             MICROPHONE_UNAVAILABLE: 'Maikrofoni haipatikani. Iruhusu katika mipangilio yako.',
+            NO_MAPS_APP: 'Hakuna programu ya ramani iliyoweza kufunguka.',
         },
         chat: {
             message: 'Tuma ujumbe',
@@ -208,18 +209,17 @@ export default {
                 play: 'Sikiliza ujumbe wa sauti',
                 pause: 'Sitisha',
                 recording: 'Inarekodi',
-                full: 'Muda umeisha. Tuma au ghairi.',
+                stopped: 'Imesimama. Tuma au ghairi.',
             },
             pin: {
                 open: 'Fungua kwenye ramani',
                 finding: 'Tunatafuta mahali ulipo…',
-                notFound:
-                    'Mahali ulipo hapakupatikana. Washa huduma ya mahali, iruhusu kwa programu hii, kisha ujaribu tena.',
                 warning: '{{name}} ataona mahali hapa kamili.',
                 send: 'Tuma mahali hapa',
             },
-            options: 'Chaguo za ujumbe',
             reportMessage: 'Ripoti ujumbe huu',
+            dropInquiry: 'Andika bila kadi hii',
+            messages: 'Jumbe',
         },
     },
 };

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { fetchAccount } from '../api/account';
 import { credentials, logOut } from '../api/auth';
-import { forgetDownloads } from '../services/media';
+import { discardKeptFiles, forgetDownloads } from '../services/media';
 import { wipeAccounts } from './accountStorage';
 import { switchCacheTo } from './cache';
 import { queryClient } from './queryClient';
@@ -73,5 +73,5 @@ export async function signOut() {
     await keep(null);
     await switchCacheTo(null);
     await wipeAccounts();
-    await Promise.allSettled([forgetDownloads(), settleLogout()]);
+    await Promise.allSettled([discardKeptFiles(), forgetDownloads(), settleLogout()]);
 }

@@ -17,6 +17,12 @@ jest.mock('expo-video', () => ({
     VideoView: 'VideoView',
     useVideoPlayer: jest.fn(),
 }));
+jest.mock('expo-audio', () => ({
+    RecordingPresets: {},
+    requestRecordingPermissionsAsync: jest.fn(),
+    setAudioModeAsync: jest.fn(async () => {}),
+    useAudioRecorder: jest.fn(),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-secure-store', () => {
     const values = new Map();
