@@ -11,6 +11,9 @@ const FIRST_RETRY_MS = 250;
 const LAST_RETRY_MS = 15_000;
 const UPLOAD_ATTEMPTS = 3;
 
+// Shared, because an outbox that has closed may still be finishing a write.
+let turn = Promise.resolve();
+
 const mayPass = (error) => isPassing(error) || error.code === 'UNAUTHORIZED';
 
 /**
@@ -19,7 +22,6 @@ const mayPass = (error) => isPassing(error) || error.code === 'UNAUTHORIZED';
  */
 export function createOutbox({ storage, upload, discard, onChange, onSent }) {
     const lanes = new Map();
-    let turn = Promise.resolve();
     let isOpen = true;
 
     // Storage is read each time, since another browser tab may have added to it.
@@ -117,7 +119,6 @@ export function createOutbox({ storage, upload, discard, onChange, onSent }) {
             isOpen = false;
             stopListening();
             lanes.forEach((lane) => clearTimeout(lane.retry));
-            return turn;
         },
     };
 }

@@ -18,15 +18,3 @@ export const say = (socket, conversation, contents) =>
         kind: 'text',
         ...(typeof contents === 'string' ? { body: contents } : contents),
     });
-
-/** Every item of a paged list. */
-export async function readAll(person, path, query = {}) {
-    const items = [];
-    let page;
-    do {
-        const list = await person.get(path, { ...query, ...(page && { page }) });
-        items.push(...list.items);
-        page = list.nextPage;
-    } while (page);
-    return items;
-}

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { transaction } from '../../platform/transaction.js';
-import { ask, readAll, say, startChat } from '../../testing/chat.js';
-import { postItem, postJob } from '../../testing/listings.js';
+import { ask, say, startChat } from '../../testing/chat.js';
+import { flagPerson, postItem, postJob, readAllPages } from '../../testing/listings.js';
 import { fetchMedia, uploadPhoto } from '../../testing/media.js';
 import { addBlock, raiseAccountEvent } from '../../testing/people.js';
 import { NAIROBI, assertRefused, eventually, startServer } from '../../testing/server.js';
@@ -54,9 +54,9 @@ test('both sending at once get one unbroken sequence, paged either way', async (
     const { amina, baraka, chat, path } = await openChat();
     const seqs = Array.from({ length: 50 }, (_, index) => index + 1);
     await Promise.all(seqs.map((seq) => say((seq % 2 ? amina : baraka).socket, chat, `${seq}`)));
-    assert.deepEqual(field(await readAll(amina, path, { after: 3 }), 'seq'), seqs.slice(3));
-    assert.deepEqual(field(await readAll(amina, path), 'seq'), seqs.toReversed());
-    assert.deepEqual(field(await readAll(amina, path, { before: 3 }), 'seq'), [2, 1]);
+    assert.deepEqual(field(await readAllPages(amina, path, { after: 3 }), 'seq'), seqs.slice(3));
+    assert.deepEqual(field(await readAllPages(amina, path), 'seq'), seqs.toReversed());
+    assert.deepEqual(field(await readAllPages(amina, path, { before: 3 }), 'seq'), [2, 1]);
     assert.equal((await amina.get('/conversations')).unreadCount, 25);
 });
 
@@ -212,11 +212,7 @@ test('deletion makes a sender anonymous, and the purge empties their messages', 
     const { amina, baraka, chat, history } = await openChat();
     await say(amina.socket, chat, { kind: 'location', ...NAIROBI, body: 'My house' });
     await say(baraka.socket, chat, 'Coming');
-    await ctx.db
-        .updateTable('users')
-        .set({ deletedAt: new Date().toISOString() })
-        .where('id', '=', amina.id)
-        .execute();
+    await flagPerson(ctx, amina, 'deletedAt');
     assert.deepEqual(field(await history(baraka), 'senderName'), ['Baraka', 'Deleted user']);
     await assert.rejects(say(baraka.socket, chat, 'Hello?'), { code: 'CANNOT_MESSAGE' });
 

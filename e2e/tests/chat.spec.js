@@ -1,0 +1,195 @@
+import { say, startChat } from '../../server/src/testing/chat.js';
+import { applyTo, postItem, postJob } from '../../server/src/testing/listings.js';
+import { fixture, makePhoto } from '../../server/src/testing/media.js';
+import { button, expectAccessible, shown, tab, textbox } from '../support/controls.js';
+import { NAIROBI, expect, test } from '../support/fixtures.js';
+import { addExpert, mapReady, pin, preview } from '../support/map.js';
+
+const messages = (page) => page.getByRole('list', { name: 'Messages' }).getByRole('listitem');
+const newest = (page) => messages(page).first();
+const rowOf = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}, `) });
+
+async function meet(server) {
+    const amina = await server.signUp({ name: 'Amina Otieno' });
+    const baraka = await server.signUp({ name: 'Baraka Mwangi' });
+    const chat = await startChat(amina, baraka);
+    return { amina, baraka, chat, path: `/conversations/${chat.id}` };
+}
+
+async function write(page, text) {
+    await textbox(page, 'Write a message').fill(text);
+    await button(page, 'Send').click();
+}
+
+async function choose(page, choice) {
+    await button(page, 'Attach').click();
+    await button(page, choice).click();
+}
+
+async function attach(page, choice, file) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), choose(page, choice)]);
+    await chooser.setFiles(file);
+}
+
+const attachPhoto = async (page) =>
+    attach(page, 'Choose a photo', {
+        name: 'fuse-box.jpg',
+        mimeType: 'image/jpeg',
+        buffer: await makePhoto({ width: 800, height: 600 }),
+    });
+
+test('acceptance 7: a photo goes from sent to delivered to read', async ({ server, open }) => {
+    const { amina, baraka, path } = await meet(server);
+    const sender = await open(amina, { path });
+    await attachPhoto(sender);
+    await expect(newest(sender)).toContainText('Sent');
+
+    const recipient = await open(baraka, { path: '/chats' });
+    await expect(newest(sender)).toContainText('Delivered');
+    await expect(tab(recipient, 'Chats')).toHaveAccessibleName('Chats, 1 unread');
+    await expectAccessible(recipient);
+    await rowOf(recipient, 'Amina Otieno, 1 unread, Photo').click();
+    await expect(newest(sender)).toContainText('Read');
+    await expect(newest(recipient).locator('img')).toHaveJSProperty('naturalWidth', 480);
+
+    await textbox(recipient, 'Write a message').fill('On my w');
+    await expect(shown(sender, 'typing…')).toBeVisible();
+    await expect(shown(sender, 'typing…')).toBeHidden();
+    await button(recipient, 'Back').click();
+    await expect(tab(recipient, 'Chats')).toHaveAccessibleName('Chats');
+    await recipient.goto(path);
+    await expect(textbox(recipient, 'Write a message')).toHaveValue('On my w');
+});
+
+test('acceptance 8: messages written offline are pending, outlive the app, then go in order', async ({
+    server,
+    open,
+}) => {
+    const { amina, baraka, chat, path } = await meet(server);
+    await say(await baraka.connect(), chat, 'Karibu');
+    const [sender, recipient] = [await open(amina, { path }), await open(baraka, { path })];
+    await expect(newest(recipient)).toContainText('Read');
+
+    await sender.context().setOffline(true);
+    await write(sender, 'The lights are out');
+    await expect(newest(sender)).toContainText(/The lights are out.*Pending/);
+    await sender.context().setOffline(false);
+    await expect(newest(sender)).toContainText(/The lights are out.*Read/);
+
+    // The page itself must load again, so this time only the API is out of reach.
+    let isCut = true;
+    await sender.context().setOffline(true);
+    await attachPhoto(sender);
+    await expect(newest(sender)).toContainText('Pending');
+    await write(sender, 'Can you come tonight?');
+    await expect(messages(sender)).toHaveCount(4);
+    await sender.route(/\/(api|socket\.io)\//, (route) =>
+        isCut ? route.abort() : route.continue(),
+    );
+    await sender.goto('about:blank');
+    await sender.context().setOffline(false);
+    await sender.goto(path);
+    await expect(messages(sender)).toContainText([
+        /tonight.*Pending/,
+        'Pending',
+        'lights',
+        'Karibu',
+    ]);
+    await expect(messages(recipient)).toHaveCount(2);
+
+    isCut = false;
+    await expect(messages(sender)).toContainText([/tonight.*Read/, 'Read', 'lights', 'Karibu']);
+    await expect(messages(recipient)).toHaveCount(4);
+    await expect(button(messages(recipient).nth(1), 'Open photo')).toBeVisible();
+});
+
+test('each of the five kinds of message arrives, and plays', async ({ server, open }) => {
+    const { amina, baraka, chat, path } = await meet(server);
+    const sender = await open(amina, {
+        path,
+        permissions: ['microphone', 'geolocation'],
+        geolocation: { latitude: NAIROBI.lat, longitude: NAIROBI.lng },
+    });
+    const recipient = await open(baraka, { path });
+
+    await write(sender, '<b>Habari</b> 👋');
+    await expect(newest(recipient)).toContainText('<b>Habari</b> 👋');
+    await attachPhoto(sender);
+    await expect(button(recipient, 'Open photo')).toBeVisible();
+
+    await attach(sender, 'Choose a video', {
+        name: 'clip.webm',
+        mimeType: 'video/webm',
+        buffer: await fixture('clip.webm'),
+    });
+    await button(recipient, 'Play video').click();
+    await expect
+        .poll(() => recipient.locator('video').evaluate((video) => video.currentTime))
+        .toBeGreaterThan(0);
+
+    await choose(sender, 'Record a voice message');
+    await expect(shown(sender, /0:0[3-9] \/ 3:00/)).toBeVisible();
+    await button(sender, 'Send').click();
+    await button(recipient, 'Play voice message').click();
+    await expect(newest(recipient)).toContainText('0:01');
+    await expect(button(recipient, 'Play voice message')).toBeVisible();
+
+    await choose(sender, 'Share my location');
+    await expect(shown(sender, 'Baraka Mwangi will see this exact spot.')).toBeVisible();
+    await expect(messages(sender)).toHaveCount(4);
+    await button(sender, 'Send this location').click();
+    await expect(button(recipient, 'Open in maps')).toBeVisible();
+
+    const { items } = await baraka.get(`/conversations/${chat.id}/messages`, { after: 0 });
+    expect(items.map(({ kind }) => kind)).toEqual(['text', 'photo', 'video', 'audio', 'location']);
+    expect(items.at(-1)).toMatchObject(NAIROBI);
+    await expectAccessible(recipient);
+});
+
+test('a long history pages back to its first message', async ({ server, open }) => {
+    const { amina, chat, path } = await meet(server);
+    const socket = await amina.connect();
+    for (let count = 1; count <= 45; count++) await say(socket, chat, `Line ${count}.`);
+    await socket.emitWithAck('conversation:read', { conversationId: chat.id, seq: 45 });
+    const page = await open(amina, { path });
+    await expect(newest(page)).toContainText('Line 45.');
+    await expect(async () => {
+        await messages(page).last().scrollIntoViewIfNeeded();
+        await expect(messages(page).last()).toContainText(/Today.*Line 1\./, { timeout: 500 });
+    }).toPass();
+});
+
+test('a chat starts from a map preview, a profile, a job, an item and an applicant', async ({
+    server,
+    open,
+}) => {
+    const amina = await server.signUp({ name: 'Amina Otieno' });
+    const baraka = await addExpert(server, 'Baraka Mwangi', { north: 1, east: 0 });
+    const [job, item, ownJob] = [
+        await postJob(baraka),
+        await postItem(baraka),
+        await postJob(amina),
+    ];
+    await applyTo(baraka, ownJob);
+
+    const page = await open(amina);
+    await mapReady(page);
+    await pin(page, 'Baraka Mwangi').click();
+    await button(preview(page), 'Message').click();
+    await write(page, 'From the map');
+    await expect(newest(page)).toContainText('Sent');
+
+    for (const [path, card] of [
+        [`/profiles/${baraka.id}`, ''],
+        [`/jobs/${job.id}`, job.title],
+        [`/showcase/${item.id}`, item.title],
+        [`/jobs/${ownJob.id}/applicants`, ownJob.title],
+    ]) {
+        await page.goto(path);
+        await page.getByRole('button', { name: /^Message/ }).click();
+        await write(page, `From ${path}`);
+        await expect(newest(page)).toContainText(new RegExp(`${card}From ${path}.*Sent`));
+    }
+    const { items } = await baraka.get('/conversations');
+    expect(items).toMatchObject([{ unreadCount: 5 }]);
+});
