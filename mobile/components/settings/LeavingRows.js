@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { deleteAccount } from '../../api/account';
 import { useAction } from '../../hooks/useAction';
 import { confirm, showToast } from '../../stores/feedback';
+import { useUnsentCount } from '../../stores/outbox';
 import { signOut } from '../../stores/session';
 import { Menu, MenuRow } from '../ui';
 
 export function LeavingRows() {
     const { t } = useTranslation();
-    const unsent = 0;
+    const unsent = useUnsentCount();
     const [remove, isRemoving] = useAction(deleteAccount, () => {
         showToast(t('settings.deleted'));
         signOut();
