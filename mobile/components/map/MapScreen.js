@@ -16,6 +16,7 @@ import { styles } from './styles/MapScreen.styles';
 import { ViewSummary } from './ViewSummary';
 
 const WIDE_FROM = 900;
+const TALL_FROM = 660;
 /** With no map to measure, the list covers about 25 km each way round the viewer. */
 const UNSEEN_MAP = { width: 3700, height: 3700 };
 
@@ -47,8 +48,12 @@ function ListOnly({ reason }) {
 // One tree for both widths, so that turning a tablet does not load the map again.
 function MapWithList({ onUnavailable }) {
     const insets = useSafeAreaInsets();
-    const isWide = useWindowDimensions().width >= WIDE_FROM;
+    const { width, height } = useWindowDimensions();
+    const isWide = width >= WIDE_FROM;
     const isCovered = useMapView((view) => view.isListOpen) && !isWide;
+    // On a short screen, the search bar and the preview would leave no room for the selected pin.
+    const isPreviewing = useMapView((view) => view.selected !== null) && !isCovered;
+    const hidesHeader = isPreviewing && height < TALL_FROM;
     const [headerHeight, setHeaderHeight] = useState(0);
     return (
         <View style={styles.split}>
@@ -60,7 +65,13 @@ function MapWithList({ onUnavailable }) {
                 </View>
             ) : (
                 <View
-                    style={[styles.floatingHeader, { paddingTop: insets.top }]}
+                    aria-hidden={hidesHeader}
+                    inert={hidesHeader}
+                    style={[
+                        styles.floatingHeader,
+                        hidesHeader && styles.hidden,
+                        { paddingTop: insets.top },
+                    ]}
                     onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
                 >
                     <MapHeader />

@@ -14,6 +14,7 @@ export const styles = StyleSheet.create({
         right: 0,
         pointerEvents: 'box-none',
     },
+    hidden: { opacity: 0, pointerEvents: 'none' },
     stage: { flex: 1, backgroundColor: mapColors.land },
     map: { flex: 1 },
     foot: {
