@@ -31,14 +31,14 @@ const CLUSTER = '[aria-label^="Group of"]';
 
 export const clusters = (page) => markers(page).and(page.locator(CLUSTER));
 export const pins = (page) => markers(page).and(page.locator(`:not(${CLUSTER})`));
-export const pin = (page, name) => markers(page).and(page.getByRole('button', { name }));
+export const pin = (page, name) => markers(page).and(page.getByLabel(name));
 export const preview = (page) => page.getByRole('region', { name: 'Selected expert' });
 export const list = (page) => page.getByRole('region', { name: 'Experts in view' });
 export const mapStatus = (page) => page.getByTestId('map-status');
 
 export async function mapReady(page) {
     await expect(mapStatus(page)).toHaveText('Live');
-    await expect(page.getByRole('img', { name: 'You are here' })).toBeAttached();
+    await expect(page.locator('.map-marker[aria-label="You are here"]')).toBeAttached();
 }
 
 export const expectCount = (page, count) =>

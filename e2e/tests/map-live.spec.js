@@ -1,5 +1,4 @@
 import { button, expectAccessible, shown, tab, toggle } from '../support/controls.js';
-import { applyFilters, openFilters } from '../support/filters.js';
 import { NAIROBI, expect, test } from '../support/fixtures.js';
 import {
     addExpert,

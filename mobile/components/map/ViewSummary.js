@@ -1,5 +1,5 @@
 import { createURL } from 'expo-linking';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
@@ -15,6 +15,7 @@ import { useShownMarkers } from './hooks/useLiveMarkers';
 import { styles } from './styles/ViewSummary.styles';
 
 const AGE_TICK_MS = 30_000;
+const TAP_SLOP = 8;
 
 function SavedAge({ asOf }) {
     'use no memo'; // The words change with the clock, which the compiler cannot see.
@@ -61,6 +62,21 @@ function ShareButton() {
     );
 }
 
+/** The bar follows a mouse that drags it, so a browser ends that drag with a click on it. */
+function useTap(onTap) {
+    const startY = useRef(undefined);
+    return {
+        onPressIn({ nativeEvent }) {
+            startY.current = nativeEvent.pageY;
+        },
+        onPress(event) {
+            const wasDragged = Math.abs(event?.nativeEvent.pageY - startY.current) > TAP_SLOP;
+            startY.current = undefined;
+            if (!wasDragged) onTap();
+        },
+    };
+}
+
 /** The count and how fresh it is. With `onToggle`, it opens and closes the list. */
 export function ViewSummary({ isOpen, onToggle }) {
     const { t } = useTranslation();
@@ -68,6 +84,8 @@ export function ViewSummary({ isOpen, onToggle }) {
     const count = useCountText(status);
     const asOf = useMapAnswer(({ answer }) => status === 'offline' && answer?.asOf);
     const state = t(`map.status.${status}`);
+
+    const tap = useTap(onToggle);
 
     const words = (
         <Fill aria-live="polite">
@@ -89,7 +107,7 @@ export function ViewSummary({ isOpen, onToggle }) {
                     label={`${count}, ${state}. ${isOpen ? t('map.list.hide') : t('map.list.show')}`}
                     aria-expanded={isOpen}
                     style={styles.toggle}
-                    onPress={onToggle}
+                    {...tap}
                 >
                     {words}
                     <View style={styles.toggleDisc}>
