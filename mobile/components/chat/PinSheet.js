@@ -20,7 +20,7 @@ export function PinSheet({ partnerName, onSend, onClose }) {
         meta: { isTransient: true },
     });
     const [send, isSending] = useAction(
-        () => onSend({ kind: 'location', lat: point.lat, lng: point.lng }),
+        ({ lat, lng }) => onSend({ kind: 'location', lat, lng }),
         onClose,
     );
     return (
@@ -33,7 +33,7 @@ export function PinSheet({ partnerName, onSend, onClose }) {
                         icon="send"
                         label={t('chat.pin.send')}
                         isBusy={isSending}
-                        onPress={() => send()}
+                        onPress={() => send(point)}
                     />
                 </>
             )}
