@@ -13,9 +13,9 @@ import { InquiryCard } from './InquiryCard';
 import { styles } from './styles/Bubble.styles';
 
 const TICKS = {
-    pending: { icon: 'time-outline', ink: 'muted' },
-    sent: { icon: 'checkmark', ink: 'muted' },
-    delivered: { icon: 'checkmark-done', ink: 'muted' },
+    pending: { icon: 'time-outline', ink: 'body' },
+    sent: { icon: 'checkmark', ink: 'body' },
+    delivered: { icon: 'checkmark-done', ink: 'body' },
     read: { icon: 'checkmark-done', ink: 'primary' },
     failed: { icon: 'alert-circle', ink: 'dangerInk' },
 };
@@ -112,7 +112,9 @@ export function Bubble({ message, onReport }) {
                 )}
             </Row>
             <Row gap="xs">
-                <Text variant="caption">{format.time(createdAt)}</Text>
+                <Text variant="caption" color="body">
+                    {format.time(createdAt)}
+                </Text>
                 {isOwn && <Ticks state={state} clientId={message.clientId} />}
             </Row>
             {entry?.failure && <Failure entry={entry} />}

@@ -36,6 +36,7 @@ export function Composer({ conversationId, partnerName, onQueued }) {
         if (!typed.trim()) return;
         edit({ text: '' });
         typist.stop();
+        closePanel();
         send({ kind: 'text', body: typed.trim() }).catch((error) => {
             edit({ text: typed + draftOf(conversationId).text });
             showError(error);
