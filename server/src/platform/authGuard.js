@@ -23,7 +23,7 @@ export function guardRoutes(api, ctx) {
     api.decorateRequest('sessionId', null);
     api.addHook('onRequest', async (request) => {
         const { access } = request.routeOptions.config;
-        if (access === 'public') {
+        if (access === 'public' || request.is404) {
             await perAddress.spend(request.ip);
             return;
         }
