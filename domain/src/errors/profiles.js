@@ -1,1 +1,6 @@
-export default {};
+export default {
+    OWN_PROFILE: 403,
+    ALREADY_REVIEWED: 409,
+    ALREADY_UNDER_REVIEW: 409,
+    ALREADY_VERIFIED: 409,
+};

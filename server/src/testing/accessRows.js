@@ -52,6 +52,20 @@ export const ROUTES = {
     'PUT /me/location': [SIGNED_IN, sending({ mode: 'gps', ...NAIROBI })],
     'PATCH /me/profile': [SIGNED_IN, sending({ bio: 'Changed' })],
     'PUT /me/expert-mode': [SIGNED_IN, sending({ on: true })],
+    'GET /profiles/{id}': [NOT_BLOCKED, on('owner')],
+    'PUT /me/services': [SIGNED_IN, sending({ items: [] })],
+    'PUT /me/portfolio': [SIGNED_IN, sending({ items: [] })],
+    'PUT /me/credentials': [SIGNED_IN, sending({ items: [] })],
+    'GET /profiles/{id}/reviews': [NOT_BLOCKED, on('owner')],
+    'POST /reviews': [OTHERS, ownerAs('revieweeId', { stars: 4 })],
+    'PATCH /reviews/{id}': [OWNER, on('review', { stars: 1 })],
+    'DELETE /reviews/{id}': [OWNER, on('review')],
+    'GET /me/verification-requests': [SIGNED_IN],
+    // The owner already has one under review.
+    'POST /verification-requests': [
+        [...OTHERS, 'blocked'],
+        async (_, actor) => ({ body: { documentId: await photoOf(actor, 'verification') } }),
+    ],
     'GET /places': [SIGNED_IN, () => ({ query: { q: 'Nairobi' } })],
     'GET /places/labels': [SIGNED_IN, inView],
 

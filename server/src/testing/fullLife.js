@@ -14,6 +14,14 @@ export async function liveFully(owner, partner, word) {
     await owner.put('/me/expert-mode', { on: true });
     await owner.post('/devices', { token: `${word}-${owner.id}`, platform: 'web' });
 
+    await owner.put('/me/services', { items: [{ name: word, priceUnit: 'negotiable' }] });
+    await owner.put('/me/credentials', { items: [{ title: word, issuer: word }] });
+    await owner.put('/me/portfolio', {
+        items: [{ mediaId: await photoId('portfolio'), caption: word }],
+    });
+    const review = await owner.post('/reviews', { revieweeId: partner.id, stars: 4, text: word });
+    await partner.post('/reviews', { revieweeId: owner.id, stars: 5 });
+
     const job = await postJob(owner, words);
     const item = await postItem(owner, words);
     const application = await partner.post(
@@ -43,5 +51,15 @@ export async function liveFully(owner, partner, word) {
     });
     const [notification] = (await owner.get('/notifications')).items;
 
-    return { job, item, application, status, conversation, message, photoMessage, notification };
+    return {
+        review,
+        job,
+        item,
+        application,
+        status,
+        conversation,
+        message,
+        photoMessage,
+        notification,
+    };
 }

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { fetchMedia } from '../../testing/media.js';
 import { signUpModerator } from '../../testing/people.js';
 import { NAIROBI, assertRefused, startServer } from '../../testing/server.js';
-import { addVerificationRequest } from '../../testing/verificationRequests.js';
+import { requestVerification } from '../../testing/verificationRequests.js';
 
 const QUEUE = '/moderation/verification-requests';
 const server = await startServer();
@@ -11,7 +11,7 @@ const moderator = await signUpModerator(server);
 
 async function arrange() {
     const expert = await server.signUp({ at: NAIROBI, expertMode: true });
-    return { expert, request: await addVerificationRequest(server.ctx, expert) };
+    return { expert, request: await requestVerification(expert) };
 }
 
 const decide = ({ id }, decision) => moderator.patch(`${QUEUE}/${id}`, decision);
@@ -48,7 +48,7 @@ test('a rejection needs a reason and gives no badge', async () => {
 });
 
 test('a moderator cannot verify themselves', async () => {
-    const request = await addVerificationRequest(server.ctx, moderator);
+    const request = await requestVerification(moderator);
     assert.equal(await findCase(request), undefined);
     await assertRefused(decide(request, { state: 'approved' }), 'OWN_CASE');
 });

@@ -18,3 +18,36 @@ export const ownProfileAnswer = z.object({
     ratingCount: z.int(),
     lastActiveAt: timestamp,
 });
+
+const optionalText = z.string().nullable();
+
+export const publicProfileAnswer = ownProfileAnswer.extend({
+    id,
+    displayName: z.string(),
+    photoUrl: optionalText,
+    cityName: optionalText,
+    countryCode: optionalText,
+    locationMode: optionalText,
+    services: z.array(
+        z.object({
+            id,
+            name: z.string(),
+            description: z.string(),
+            price: z.number().nullable(),
+            priceUnit: z.string(),
+        }),
+    ),
+    portfolio: z.array(
+        z.object({
+            id,
+            mediaId: id,
+            mediaUrl: z.string(),
+            thumbnailUrl: z.string(),
+            caption: optionalText,
+            position: z.int(),
+        }),
+    ),
+    credentials: z.array(
+        z.object({ id, title: z.string(), issuer: z.string(), year: z.int().nullable() }),
+    ),
+});

@@ -1,2 +1,2 @@
 export { ownProfileAnswer } from './answers.js';
-export { readOwnProfile } from './queries.js';
+export { lockProfile, readOwnProfile } from './queries.js';

@@ -2,16 +2,14 @@ import { invalidField } from '@expert-market/domain/errors';
 import { isOrdered } from '@expert-market/domain/fields';
 import { markChanged, transaction } from '../../platform/transaction.js';
 import { currencyOfCountry } from '../catalog/index.js';
-import { selectOwnProfile } from './queries.js';
+import { lockProfile } from './queries.js';
 
 export function changeProfile(ctx, viewer, changes) {
     ctx.catalog.requireCategories(changes.categories, 'categories');
     ctx.catalog.requireCurrency(changes.currency);
 
     return transaction(ctx, async (trx) => {
-        const before = await ctx.dialect
-            .lockRows(selectOwnProfile(trx, viewer.id))
-            .executeTakeFirstOrThrow();
+        const before = await lockProfile(ctx, trx, viewer.id);
         const after = { ...before, ...changes };
         if (!isOrdered(after.priceMin, after.priceMax))
             throw invalidField('priceMin', 'MIN_ABOVE_MAX');

@@ -1,4 +1,5 @@
 // Invents the rows of sample people. Nothing here touches the database.
+import { averageOf } from '@expert-market/domain/reviews';
 import { wrapLongitude } from '@expert-market/domain/geo';
 import { MAX_YEARS } from '@expert-market/domain/profiles';
 import { publicPoint } from '../location/index.js';
@@ -94,7 +95,7 @@ export function createPeople({ random, pinKey, rates, typicalReviews }) {
             });
         }
         const ratingCount = reviewers.length;
-        const ratingAvg = ratingCount ? Math.round((total * 100) / ratingCount) / 100 : null;
+        const ratingAvg = averageOf(total, ratingCount);
         return { ratingAvg, ratingCount };
     }
 

@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { fetchMedia, uploadPhoto } from '../../testing/media.js';
+import { signUpModerator } from '../../testing/people.js';
+import { NAIROBI, assertRefused, startServer } from '../../testing/server.js';
+import { requestVerification } from '../../testing/verificationRequests.js';
+
+const server = await startServer();
+const moderator = await signUpModerator(server);
+const LICENCE = { title: 'Class B licence', issuer: 'Energy board', year: 2019 };
+
+const decide = ({ id }, decision) =>
+    moderator.patch(`/moderation/verification-requests/${id}`, decision);
+
+test('others read services and portfolio in order, priced in the local currency', async () => {
+    const expert = await server.signUp({ at: NAIROBI });
+    const names = ['Wiring', 'Alarms', 'Solar'];
+    await expert.put('/me/services', {
+        items: names.map((name) => ({ name, price: 0, priceUnit: 'day' })),
+    });
+    const photo = await uploadPhoto(expert, 'portfolio');
+    await expert.put('/me/portfolio', { items: [{ mediaId: photo.id }] });
+
+    const profile = await moderator.get(`/profiles/${expert.id}`);
+    assert.deepEqual([profile.services.map(({ name }) => name), profile.currency], [names, 'KES']);
+    assert.equal((await fetchMedia(moderator, profile.portfolio[0].mediaUrl)).status, 200);
+    await expert.put('/me/portfolio', { items: [] });
+    assert.equal((await fetchMedia(moderator, photo.url)).status, 404);
+});
+
+test('a profile names its town only once its owner chooses to be found', async () => {
+    const person = await server.signUp({ at: NAIROBI });
+    const town = async () => (await moderator.get(`/profiles/${person.id}`)).cityName;
+    assert.equal(await town(), null);
+    await person.put('/me/expert-mode', { on: true });
+    assert.equal(await town(), 'Nairobi');
+});
+
+test('a price range is checked against what is already saved', async () => {
+    const person = await server.signUp({ profile: { priceMax: 10 } });
+    await assertRefused(person.patch('/me/profile', { priceMin: 11 }), 'INVALID_INPUT', {
+        priceMin: 'MIN_ABOVE_MAX',
+    });
+    await assertRefused(person.patch('/me/profile', { currency: 'ZZZ' }), 'INVALID_INPUT', {
+        currency: 'UNKNOWN_CURRENCY',
+    });
+});
+
+test('one request is under review at a time, and a refusal gives its reason', async () => {
+    const expert = await server.signUp();
+    const request = await requestVerification(expert);
+    await assertRefused(requestVerification(expert), 'ALREADY_UNDER_REVIEW');
+    await decide(request, { state: 'rejected', reason: 'Blurred' });
+    assert.equal((await expert.get('/me/verification-requests')).items[0].reason, 'Blurred');
+    assert.equal((await requestVerification(expert)).state, 'pending');
+});
+
+test('a changed name or credential clears the badge, and saving the same does not', async () => {
+    const expert = await server.signUp();
+    const isVerified = async () => (await expert.get('/me')).profile.verified;
+    await expert.put('/me/credentials', { items: [LICENCE] });
+    for (const change of [
+        () => expert.patch('/me', { displayName: 'Another name' }),
+        () => expert.put('/me/credentials', { items: [{ ...LICENCE, year: 2020 }] }),
+    ]) {
+        await decide(await requestVerification(expert), { state: 'approved' });
+        await expert.put('/me/credentials', { items: [LICENCE] });
+        assert.equal(await isVerified(), true);
+        await change();
+        assert.equal(await isVerified(), false);
+    }
+});
