@@ -159,7 +159,7 @@ test('a long history pages back to its first message', async ({ server, open }) 
     }).toPass();
 });
 
-test('a chat starts from a map preview, a job, an item and an applicant', async ({
+test('a chat starts from a map preview, a profile, a job, an item and an applicant', async ({
     server,
     open,
 }) => {
@@ -180,6 +180,7 @@ test('a chat starts from a map preview, a job, an item and an applicant', async 
     await expect(newest(page)).toContainText('Sent');
 
     for (const [path, card] of [
+        [`/profiles/${baraka.id}`, ''],
         [`/jobs/${job.id}`, job.title],
         [`/showcase/${item.id}`, item.title],
         [`/jobs/${ownJob.id}/applicants`, ownJob.title],
@@ -190,5 +191,5 @@ test('a chat starts from a map preview, a job, an item and an applicant', async 
         await expect(newest(page)).toContainText(new RegExp(`${card}From ${path}.*Sent`));
     }
     const { items } = await baraka.get('/conversations');
-    expect(items).toMatchObject([{ unreadCount: 4 }]);
+    expect(items).toMatchObject([{ unreadCount: 5 }]);
 });

@@ -32,7 +32,8 @@ test('acceptance 9: a viewer is listed once, and the Status is gone after 24 hou
     await expect(shown(owner, 'Status posted')).toBeVisible();
     await tab(owner, 'Activity').click();
 
-    const viewer = await open(baraka, { path: `/statuses/${amina.id}` });
+    const viewer = await open(baraka, { path: `/profiles/${amina.id}` });
+    await viewer.getByRole('button', { name: /Status.*Amina|Amina.*Status/ }).click();
     await expect(shown(viewer, 'Rewiring in Kilimani')).toBeVisible();
     const notice = owner.getByRole('button', { name: /Baraka: Viewed your Status,/ });
     await expect(notice).toBeVisible();

@@ -1,7 +1,6 @@
 import { isOnBoard, postItem, postJob } from '../../server/src/testing/listings.js';
-import { readConfig } from '../../server/src/platform/config.js';
-import { openData } from '../../server/src/platform/context.js';
-import { addVerificationRequest } from '../../server/src/testing/verificationRequests.js';
+import { PDF } from '../../server/src/testing/media.js';
+import { chooseFile } from '../support/files.js';
 import { operate } from '../../server/src/testing/serverProcess.js';
 import {
     button,
@@ -93,9 +92,12 @@ test('an approved verification request puts the badge on the map of someone else
     open,
 }) => {
     const amina = await addExpert(server, 'Amina', { north: 1 });
-    const data = await openData(readConfig(server.env));
-    await addVerificationRequest(data, amina);
-    await data.close();
+    const own = await open(amina, { path: '/me' });
+    await button(own, 'Request verification').click();
+    await chooseFile(button(own, 'Choose a document'), 'document.pdf', 'application/pdf', PDF);
+    await expect(button(own, 'Remove document.pdf')).toBeVisible();
+    await button(own, 'Send request').click();
+    await expect(shown(own, 'Request already under review')).toBeVisible();
     const { map } = await openMap(server, open);
     await expect(pin(map, 'Amina')).not.toHaveAccessibleName(/Verified/);
 
@@ -106,6 +108,7 @@ test('an approved verification request puts the badge on the map of someone else
     await button(desk, 'Approve').click();
     await expect(shown(desk, 'No requests are waiting')).toBeVisible();
     await expect(pin(map, 'Amina')).toHaveAccessibleName(/Verified/);
+    await expect(shown(own, 'You are verified').first()).toBeVisible();
 });
 
 test('settings change alerts, the password and the language, and sign out', async ({

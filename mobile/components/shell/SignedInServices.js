@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useGpsFollowing } from '../../hooks/useGpsFollowing';
 import { useFreshListings } from '../../hooks/useListings';
 import { stayConnected } from '../../stores/connection';
+import { useAccountUpdates } from '../me/useAccountUpdates';
 import { useChatService } from '../chat/hooks/useChatService';
 import { useNotificationService } from '../notifications/useNotificationService';
 
@@ -12,5 +13,6 @@ export function SignedInServices() {
     useNotificationService();
     useGpsFollowing();
     useFreshListings();
+    useAccountUpdates();
     return null;
 }

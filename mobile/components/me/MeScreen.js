@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../hooks/useProfile';
+import { useUser } from '../../stores/session';
+import { SECTION_ICONS } from '../profile/sectionIcons';
+import {
+    Avatar,
+    Card,
+    Content,
+    Fill,
+    Icon,
+    Menu,
+    MenuRow,
+    Row,
+    Section,
+    TabScreen,
+    Text,
+    VerifiedBadge,
+} from '../ui';
+import { Visibility } from './Visibility';
+
+function LinkRow({ to, ...props }) {
+    return <MenuRow onPress={() => router.push(to)} {...props} />;
+}
+
+function Checklist({ user: { id, photoUrl, profile } }) {
+    const { t } = useTranslation();
+    const { data: details } = useProfile(id);
+    const missing = [
+        ['trade', '/profile/edit', profile.titles.length > 0 && profile.categories.length > 0],
+        ['price', '/profile/edit', (profile.priceMin ?? profile.priceMax) !== null],
+        ['photo', '/profile/edit', photoUrl !== null],
+        ['service', '/profile/services', details?.services.length !== 0],
+    ].filter(([, , isDone]) => !isDone);
+    if (missing.length === 0) return null;
+    return (
+        <Section title={t('me.checklist')}>
+            <Menu>
+                {missing.map(([step, to]) => (
+                    <LinkRow
+                        key={step}
+                        icon="ellipse-outline"
+                        label={t(`me.steps.${step}`)}
+                        to={to}
+                    />
+                ))}
+            </Menu>
+        </Section>
+    );
+}
+
+export function MeScreen() {
+    const { t } = useTranslation();
+    const user = useUser();
+    const { profile } = user;
+    return (
+        <TabScreen title={t('me.title')}>
+            <Content>
+                <Card label={t('me.view')} onPress={() => router.push(`/profiles/${user.id}`)}>
+                    <Row gap="md">
+                        <Avatar name={user.displayName} url={user.photoUrl} size={60} />
+                        <Fill>
+                            <Text variant="heading" numberOfLines={2}>
+                                {user.displayName}
+                            </Text>
+                            <Text variant="caption" color="primary">
+                                {t('me.view')}
+                            </Text>
+                        </Fill>
+                        {profile.verified && <VerifiedBadge size={22} />}
+                        <Icon name="chevron-forward" size={18} color="muted" />
+                    </Row>
+                </Card>
+                <Visibility />
+                {(profile.expertMode || profile.globalVisible) && <Checklist user={user} />}
+                <Menu>
+                    <LinkRow icon="create" label={t('me.edit')} to="/profile/edit" />
+                    {['services', 'portfolio', 'credentials'].map((section) => (
+                        <LinkRow
+                            key={section}
+                            icon={SECTION_ICONS[section]}
+                            label={t(`profile.sections.${section}`)}
+                            to={`/profile/${section}`}
+                        />
+                    ))}
+                    <LinkRow
+                        icon="shield-checkmark"
+                        label={profile.verified ? t('person.verified') : t('verification.title')}
+                        to="/profile/verification"
+                    />
+                </Menu>
+                <Menu>
+                    <LinkRow icon="briefcase" label={t('jobs.mine')} to="/jobs/mine" />
+                    <LinkRow
+                        icon="document-text"
+                        label={t('applications.mine')}
+                        to="/applications"
+                    />
+                    <LinkRow icon="pricetags" label={t('showcase.mine')} to="/showcase/mine" />
+                </Menu>
+                <Menu>
+                    {user.isModerator && (
+                        <LinkRow icon="flag" label={t('moderation.title')} to="/moderation" />
+                    )}
+                    <LinkRow icon="settings" label={t('settings.title')} to="/settings" />
+                </Menu>
+            </Content>
+        </TabScreen>
+    );
+}

@@ -1,0 +1,6 @@
+export const SECTION_ICONS = {
+    services: 'construct',
+    portfolio: 'images',
+    credentials: 'ribbon',
+    reviews: 'star',
+};
