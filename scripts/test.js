@@ -46,8 +46,8 @@ const PARTS = {
             );
         },
         count(report) {
-            const { expected, unexpected } = JSON.parse(report).stats;
-            return { passed: expected, failed: unexpected };
+            const { expected, flaky, unexpected } = JSON.parse(report).stats;
+            return { passed: expected + flaky, failed: unexpected };
         },
     },
 };
