@@ -193,3 +193,38 @@ test('a chat starts from a map preview, a profile, a job, an item and an applica
     const { items } = await baraka.get('/conversations');
     expect(items).toMatchObject([{ unreadCount: 5 }]);
 });
+
+test('a message raises a banner unless its conversation is open, and the banner leads there', async ({
+    server,
+    open,
+}) => {
+    const { amina, baraka, chat, path } = await meet(server);
+    const socket = await baraka.connect();
+    const page = await open(amina);
+    const banner = page.getByRole('alert').getByRole('button', { name: /^Baraka Mwangi/ });
+    await mapReady(page);
+    await say(socket, chat, 'On my way');
+    await banner.click();
+    await expect(page).toHaveURL(path);
+    await expect(newest(page)).toContainText('On my way');
+    await say(socket, chat, 'At the gate');
+    await expect(newest(page)).toContainText('At the gate');
+    expect(await banner.count()).toBe(0);
+
+    await button(page, 'Report or block').click();
+    await expect(button(page, 'Block Baraka Mwangi')).toBeVisible();
+});
+
+test('signing out warns of an unsent message', async ({ server, open }) => {
+    const { amina, path } = await meet(server);
+    const page = await open(amina, { path });
+    await expect(textbox(page, 'Write a message')).toBeVisible();
+    await page.context().setOffline(true);
+    await expect(shown(page, 'You are offline').first()).toBeVisible();
+    await write(page, 'Not sent yet');
+    await button(page, 'Back').click();
+    await tab(page, 'Me').click();
+    await button(page, 'Settings').click();
+    await button(page, 'Sign out').click();
+    await expect(shown(page, '1 message has not been sent, and will be lost.')).toBeVisible();
+});

@@ -2,6 +2,7 @@ import { MEGABYTE } from '@expert-market/domain/media';
 import { STATUS_LIFETIME_MS } from '@expert-market/domain/statuses';
 import { readConfig } from '../../server/src/platform/config.js';
 import { openData } from '../../server/src/platform/context.js';
+import { say, startChat } from '../../server/src/testing/chat.js';
 import { makePhoto, uploadPhoto } from '../../server/src/testing/media.js';
 import { button, expectAccessible, shown, tab, textbox } from '../support/controls.js';
 import { choosePhoto } from '../support/files.js';
@@ -90,4 +91,14 @@ test('a photo over the limit is never sent, and a failed upload can be retried',
     await choosePhoto(button(page, 'Choose a photo'), photo);
     await button(page, 'Upload again').click();
     await expect(button(page, 'Remove photo 1')).toBeVisible();
+});
+
+test('the row above Chats opens the Status of a chat partner', async ({ server, open }) => {
+    const [amina, baraka] = [await server.signUp({ name: 'Amina' }), await server.signUp()];
+    await say(await amina.connect(), await startChat(amina, baraka), 'Hello');
+    const mediaId = (await uploadPhoto(amina, 'status')).id;
+    await amina.post('/statuses', { mediaId, caption: 'Open today' });
+    const page = await open(baraka, { path: '/chats' });
+    await button(page, 'New Status of Amina').click();
+    await expect(shown(page, 'Open today')).toBeVisible();
 });
