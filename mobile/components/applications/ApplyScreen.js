@@ -1,45 +1,35 @@
 import { newApplication } from '@expert-market/domain/jobs';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { applyToJob } from '../../api/listings';
 import { refreshApplications, useRouteJob } from '../../hooks/useListings';
 import { useSaveForm } from '../../hooks/useSaveForm';
+import { useWithUploads } from '../../hooks/useWithUploads';
 import { showToast } from '../../stores/feedback';
 import { updateQuery } from '../../stores/queryClient';
 import { goBack } from '../../utils/navigation';
-import { FormScreen, TextField, useField } from '../form';
+import { FormScreen, TextField } from '../form';
 import { RecordScreen } from '../listings/RecordScreen';
 import { DocumentField } from '../media';
 import { Card, Text } from '../ui';
 
 function ApplyForm({ job }) {
     const { t } = useTranslation();
-    const [file, setFile] = useState(null);
-    const [isUploading, setUploading] = useState(false);
-    const form = useSaveForm({
-        schema: newApplication,
-        defaultValues: { note: '', attachmentId: null },
-        save: (application, options) => applyToJob(job.id, application, options),
-        onSaved({ id, state }) {
-            updateQuery(['jobs', job.id], { ...job, myApplication: { id, state } });
-            refreshApplications();
-            showToast(t('applications.sent'));
-            goBack();
-        },
-    });
-    const attachment = useField(form, 'attachmentId');
-
-    function attach(upload) {
-        setFile(upload);
-        attachment.onChange(upload?.id ?? null);
-    }
+    const form = useWithUploads(
+        useSaveForm({
+            schema: newApplication,
+            defaultValues: { note: '', attachmentId: null },
+            save: (application, options) => applyToJob(job.id, application, options),
+            onSaved({ id, state }) {
+                updateQuery(['jobs', job.id], { ...job, myApplication: { id, state } });
+                refreshApplications();
+                showToast(t('applications.sent'));
+                goBack();
+            },
+        }),
+    );
 
     return (
-        <FormScreen
-            title={t('jobs.apply')}
-            submitLabel={t('applications.send')}
-            form={{ ...form, isSaving: form.isSaving || isUploading }}
-        >
+        <FormScreen title={t('jobs.apply')} submitLabel={t('applications.send')} form={form}>
             <Card>
                 <Text variant="heading">{job.title}</Text>
                 <Text>{job.posterName}</Text>
@@ -52,12 +42,10 @@ function ApplyForm({ job }) {
                 hint={t('applications.noteHint')}
             />
             <DocumentField
+                form={form}
+                name="attachmentId"
                 label={t('applications.optionalAttachment')}
                 purpose="application"
-                value={file}
-                error={attachment.problem}
-                onChange={attach}
-                onBusyChange={setUploading}
             />
         </FormScreen>
     );

@@ -11,7 +11,13 @@ export function SubmitButton({ form, label, ...props }) {
     return (
         <>
             {error && <Notice tone="bad" message={describeError(error)} />}
-            <Button label={wording} isBusy={form.isSaving} onPress={form.submit} {...props} />
+            <Button
+                label={wording}
+                isBusy={form.isSaving}
+                disabled={form.isUploading}
+                onPress={form.submit}
+                {...props}
+            />
         </>
     );
 }

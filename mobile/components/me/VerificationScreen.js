@@ -1,29 +1,24 @@
 import { verificationRequest } from '@expert-market/domain/profileSections';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchVerificationRequests, requestVerification } from '../../api/profiles';
 import { useSaveForm } from '../../hooks/useSaveForm';
+import { useWithUploads } from '../../hooks/useWithUploads';
 import { useUser } from '../../stores/session';
-import { SubmitButton, useField } from '../form';
+import { SubmitButton } from '../form';
 import { DocumentField } from '../media';
 import { Content, EmptyState, Loaded, Notice, Screen, Text } from '../ui';
 
 function RequestForm({ latest, onSent }) {
     const { t } = useTranslation();
-    const [file, setFile] = useState(null);
-    const [isUploading, setUploading] = useState(false);
-    const form = useSaveForm({
-        schema: verificationRequest,
-        defaultValues: { documentId: null },
-        save: requestVerification,
-        onSaved: () => onSent(),
-    });
-    const documentId = useField(form, 'documentId');
-    function choose(upload) {
-        setFile(upload);
-        documentId.onChange(upload?.id ?? null);
-    }
+    const form = useWithUploads(
+        useSaveForm({
+            schema: verificationRequest,
+            defaultValues: { documentId: null },
+            save: requestVerification,
+            onSaved: () => onSent(),
+        }),
+    );
     return (
         <>
             {latest?.state === 'rejected' && (
@@ -34,14 +29,12 @@ function RequestForm({ latest, onSent }) {
             )}
             <Text>{t('verification.how')}</Text>
             <DocumentField
+                form={form}
+                name="documentId"
                 label={t('verification.document')}
                 purpose="verification"
-                value={file}
-                error={documentId.problem}
-                onChange={choose}
-                onBusyChange={setUploading}
             />
-            <SubmitButton form={form} label={t('verification.send')} disabled={isUploading} />
+            <SubmitButton form={form} label={t('verification.send')} />
         </>
     );
 }

@@ -1,33 +1,43 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUploads } from '../../hooks/useUploads';
 import { pickDocument } from '../../services/media';
+import { useField } from '../form';
 import { Fill, Icon, IconButton, Labelled, Row, Text, Touchable } from '../ui';
 import { styles } from './styles/DocumentField.styles';
 import { UploadRows } from './UploadRows';
 
-/** `value` is the upload, or null. `error` is the field's problem code. */
-export function DocumentField({ label, purpose, value, onChange, error, onBusyChange }) {
+/** Holds the id of one uploaded document, or null, in a form from `useWithUploads`. */
+export function DocumentField({ form, name, label, purpose }) {
     const { t } = useTranslation();
-    const sending = useUploads({ purpose, onUploaded: onChange, onBusyChange });
+    const { onChange, problem } = useField(form, name);
+    const [fileName, setFileName] = useState(null);
+
+    function choose(upload) {
+        setFileName(upload?.fileName ?? null);
+        onChange(upload?.id ?? null);
+    }
+
+    const sending = useUploads({ purpose, onUploaded: choose, onBusyChange: form.setUploading });
     return (
-        <Labelled label={label} hint={t('media.documentHint')} problem={error}>
+        <Labelled label={label} hint={t('media.documentHint')} problem={problem}>
             <UploadRows sending={sending} />
-            {value ? (
+            {fileName ? (
                 <Row style={styles.chosen}>
                     <Icon name="document-text" color="primary" />
                     <Fill>
                         <Text variant="label" numberOfLines={2}>
-                            {value.fileName}
+                            {fileName}
                         </Text>
                     </Fill>
                     <IconButton
                         icon="close"
-                        label={t('actions.remove', { name: value.fileName })}
-                        onPress={() => onChange(null)}
+                        label={t('actions.remove', { name: fileName })}
+                        onPress={() => choose(null)}
                     />
                 </Row>
             ) : null}
-            {!value && sending.uploads.length === 0 && (
+            {!fileName && sending.uploads.length === 0 && (
                 <Touchable
                     label={t('media.chooseDocument')}
                     style={styles.tile}

@@ -2,6 +2,7 @@ import { ITEM_KINDS, MAX_ITEM_PHOTOS, newItem } from '@expert-market/domain/show
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSaveForm } from '../../hooks/useSaveForm';
+import { useWithUploads } from '../../hooks/useWithUploads';
 import {
     AmountField,
     CategoryField,
@@ -21,13 +22,14 @@ const photosOf = ({ photoIds, photos, thumbnails }) =>
 export function ItemForm({ item, save, onSaved, ...page }) {
     const { t } = useTranslation();
     const [photos, setPhotos] = useState(photosOf(item));
-    const [isUploading, setUploading] = useState(false);
-    const form = useSaveForm({
-        schema: newItem,
-        defaultValues: valuesFor(newItem, item),
-        save,
-        onSaved,
-    });
+    const form = useWithUploads(
+        useSaveForm({
+            schema: newItem,
+            defaultValues: valuesFor(newItem, item),
+            save,
+            onSaved,
+        }),
+    );
     const photoIds = useField(form, 'photoIds');
     const kinds = ITEM_KINDS.map((value) => ({ value, label: t(`showcase.kinds.${value}`) }));
 
@@ -37,7 +39,7 @@ export function ItemForm({ item, save, onSaved, ...page }) {
     }
 
     return (
-        <ListingForm form={{ ...form, isSaving: form.isSaving || isUploading }} {...page}>
+        <ListingForm form={form} {...page}>
             <PhotosField
                 label={t('showcase.photos')}
                 purpose="showcase"
@@ -45,7 +47,7 @@ export function ItemForm({ item, save, onSaved, ...page }) {
                 value={photos}
                 error={photoIds.problem}
                 onChange={changePhotos}
-                onBusyChange={setUploading}
+                onBusyChange={form.setUploading}
             />
             <ChoiceField form={form} name="kind" label={t('showcase.kind')} options={kinds} />
             <TextField form={form} name="title" label={t('listings.title')} />

@@ -1,12 +1,12 @@
 import { MAX_CAPTION_LENGTH, newStatus } from '@expert-market/domain/statuses';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { postStatus } from '../../api/statuses';
 import { useSaveForm } from '../../hooks/useSaveForm';
+import { useWithUploads } from '../../hooks/useWithUploads';
 import { showToast } from '../../stores/feedback';
 import { goBack } from '../../utils/navigation';
-import { FormScreen, SubmitButton, TextField, useField } from '../form';
+import { FormScreen, TextField, useField } from '../form';
 import { PhotosField } from '../media';
 import { refreshStatuses } from './queries';
 
@@ -17,22 +17,22 @@ const schema = z.object({
 
 export function NewStatusScreen() {
     const { t } = useTranslation();
-    const [isUploading, setUploading] = useState(false);
-    const form = useSaveForm({
-        schema,
-        defaultValues: { photos: [], caption: '' },
-        save: ({ photos, caption }, options) =>
-            postStatus({ mediaId: photos[0].id, caption }, options),
-        onSaved() {
-            refreshStatuses();
-            showToast(t('statuses.posted'));
-            goBack();
-        },
-    });
+    const form = useWithUploads(
+        useSaveForm({
+            schema,
+            defaultValues: { photos: [], caption: '' },
+            save: ({ photos, caption }, options) =>
+                postStatus({ mediaId: photos[0].id, caption }, options),
+            onSaved() {
+                refreshStatuses();
+                showToast(t('statuses.posted'));
+                goBack();
+            },
+        }),
+    );
     const photos = useField(form, 'photos');
-    const footer = <SubmitButton form={form} label={t('statuses.post')} disabled={isUploading} />;
     return (
-        <FormScreen form={form} title={t('statuses.add')} footer={footer}>
+        <FormScreen form={form} title={t('statuses.add')} submitLabel={t('statuses.post')}>
             <PhotosField
                 label={t('statuses.photo')}
                 hint={t('statuses.audience')}
@@ -41,7 +41,7 @@ export function NewStatusScreen() {
                 value={photos.value}
                 error={photos.problem}
                 onChange={photos.onChange}
-                onBusyChange={setUploading}
+                onBusyChange={form.setUploading}
             />
             <TextField
                 form={form}
