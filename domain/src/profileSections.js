@@ -21,6 +21,11 @@ export const credentialList = upTo(MAX_CREDENTIALS, {
     year: z.int().min(1900).max(2100).nullable().default(null),
 });
 
+const wording = (credentials) => JSON.stringify(credentials, ['title', 'issuer', 'year']);
+
+/** Saving other credentials clears the badge. Their ids do not count, but their order does. */
+export const areSameCredentials = (a, b) => wording(a) === wording(b);
+
 export const portfolioList = upTo(MAX_PORTFOLIO_ITEMS, {
     mediaId: id,
     caption: text(150).nullable().default(null),

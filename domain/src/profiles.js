@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { accountChanges } from './accounts.js';
 import { amount, categoryKey, currency, isOrdered, text } from './fields.js';
 
 export const MAX_TITLES = 5;
@@ -10,6 +11,7 @@ const withoutRepeats = (values) => [...new Set(values)];
 
 export const profileChanges = z
     .object({
+        ...accountChanges.pick({ displayName: true, photoId: true }).shape,
         titles: z.array(text(80, 1)).max(MAX_TITLES).overwrite(withoutRepeats),
         bio: text(MAX_BIO_LENGTH),
         categories: z.array(categoryKey).min(1).max(MAX_CATEGORIES).overwrite(withoutRepeats),

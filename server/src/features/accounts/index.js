@@ -8,5 +8,6 @@ export {
     readAccount,
     startOfToday,
 } from './queries.js';
+export { changeAccount } from './rules.js';
 export { clearCookies, signIn } from './sessionReplies.js';
 export { endSessions, startSession } from './sessions.js';

@@ -70,3 +70,23 @@ test('a changed name or credential clears the badge, and saving the same does no
         assert.equal(await isVerified(), false);
     }
 });
+
+test('name, photo and profile are saved by one call, whole or not at all', async () => {
+    const person = await server.signUp({ name: 'Amina', profile: { bio: 'Old', priceMax: 10 } });
+    const photo = await uploadPhoto(person, 'avatar');
+    const changes = { displayName: 'Amina Otieno', photoId: photo.id, bio: 'New' };
+    const save = (more) => person.patch('/me/profile', { ...changes, ...more });
+    async function saved() {
+        const { displayName, photoId, profile } = await person.get('/me');
+        return { displayName, photoId, bio: profile.bio };
+    }
+
+    await assertRefused(save({ priceMin: 11 }), 'INVALID_INPUT');
+    await assertRefused(save({ photoId: person.id }), 'MEDIA_NOT_FOUND');
+    assert.deepEqual(await saved(), { displayName: 'Amina', photoId: null, bio: 'Old' });
+
+    await decide(await requestVerification(person), { state: 'approved' });
+    assert.equal((await save()).verified, false);
+    await person.patch('/me/profile', { displayName: changes.displayName });
+    assert.deepEqual(await saved(), changes);
+});

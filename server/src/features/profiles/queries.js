@@ -5,7 +5,7 @@ import { ownProfileAnswer } from './answers.js';
 
 const PROFILE_COLUMNS = Object.keys(ownProfileAnswer.shape);
 
-export const SECTION_COLUMNS = {
+const SECTION_COLUMNS = {
     services: ['name', 'description', 'price', 'priceUnit'],
     credentials: ['title', 'issuer', 'year'],
     portfolioItems: ['mediaId', 'caption', 'position'],

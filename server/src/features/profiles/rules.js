@@ -1,14 +1,19 @@
 import { invalidField } from '@expert-market/domain/errors';
 import { isOrdered } from '@expert-market/domain/fields';
 import { markChanged, transaction } from '../../platform/transaction.js';
+import { changeAccount } from '../accounts/index.js';
 import { currencyOfCountry } from '../catalog/index.js';
 import { lockProfile } from './queries.js';
 
-export function changeProfile(ctx, viewer, changes) {
+/** The name and photo are the account's, and are saved with the rest or not at all. */
+export function changeProfile(ctx, viewer, { displayName, photoId, ...changes }) {
     ctx.catalog.requireCategories(changes.categories, 'categories');
     ctx.catalog.requireCurrency(changes.currency);
 
     return transaction(ctx, async (trx) => {
+        if (displayName !== undefined || photoId !== undefined) {
+            await changeAccount(ctx, trx, viewer.id, { displayName, photoId });
+        }
         const before = await lockProfile(ctx, trx, viewer.id);
         const after = { ...before, ...changes };
         if (!isOrdered(after.priceMin, after.priceMax))

@@ -1,9 +1,10 @@
 // Services, portfolio and credentials are each saved as a whole list, so a retry changes nothing.
 import { randomUUID } from 'node:crypto';
+import { areSameCredentials } from '@expert-market/domain/profileSections';
 import { markChanged } from '../../platform/transaction.js';
 import { currencyOfCountry } from '../catalog/index.js';
 import { replaceMedia } from '../media/index.js';
-import { SECTION_COLUMNS, readSection } from './queries.js';
+import { readSection } from './queries.js';
 
 async function replaceRows(trx, table, profileId, items) {
     await trx.deleteFrom(table).where('profileId', '=', profileId).execute();
@@ -50,8 +51,7 @@ export async function savePortfolio(_ctx, trx, owner, items) {
 }
 
 export async function saveCredentials(ctx, trx, owner, items) {
-    const wording = (list) => JSON.stringify(list, SECTION_COLUMNS.credentials);
-    if (wording(await readSection(trx, 'credentials', owner.id)) === wording(items)) return;
+    if (areSameCredentials(await readSection(trx, 'credentials', owner.id), items)) return;
     await replaceRows(trx, 'credentials', owner.id, items);
     await ctx.events.emit('credentials:edited', trx, { userId: owner.id });
 }

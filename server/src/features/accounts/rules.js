@@ -1,0 +1,32 @@
+import { markChanged, transaction } from '../../platform/transaction.js';
+import { startOfToday } from './queries.js';
+
+export async function noteActivity(ctx, viewer) {
+    const lastActiveAt = startOfToday();
+    if (viewer.lastActiveAt >= lastActiveAt) return;
+    await transaction(ctx, async (trx) => {
+        await trx
+            .updateTable('profiles')
+            .set({ lastActiveAt })
+            .where('userId', '=', viewer.id)
+            .execute();
+        markChanged(trx, viewer.id);
+    });
+}
+
+export async function changeAccount(ctx, trx, userId, changes) {
+    const query = trx
+        .selectFrom('users')
+        .select(['displayName', 'photoId'])
+        .where('id', '=', userId);
+    const before = await ctx.dialect.lockRows(query).executeTakeFirstOrThrow();
+    const { displayName = before.displayName, photoId = before.photoId, language } = changes;
+    const after = { displayName, photoId };
+    await trx
+        .updateTable('users')
+        .set({ ...after, language })
+        .where('id', '=', userId)
+        .execute();
+    await ctx.events.emit('account:edited', trx, { userId, before, after });
+    markChanged(trx, userId);
+}
