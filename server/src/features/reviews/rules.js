@@ -5,13 +5,12 @@ import { notFound } from '../../platform/errors.js';
 import { markChanged } from '../../platform/transaction.js';
 import { canSee } from '../../platform/visibility.js';
 import { notify } from '../notifications/index.js';
+import { lockProfile } from '../profiles/index.js';
 import { findReview } from './queries.js';
 
 /** The lock comes first, so that of two concurrent writers the later counts both reviews. */
 export async function recomputeRating(ctx, trx, userId) {
-    await ctx.dialect
-        .lockRows(trx.selectFrom('profiles').select('userId').where('userId', '=', userId))
-        .execute();
+    await lockProfile(ctx, trx, userId);
     const { total, count } = await trx
         .selectFrom('reviews')
         .select(({ fn }) => [fn.sum('stars').as('total'), fn.countAll().as('count')])
