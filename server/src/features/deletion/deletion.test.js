@@ -13,8 +13,9 @@ const WORD = 'zanzibarite';
 const HOME = { lat: -1.281234, lng: 36.811234 };
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-// Rows that may still point at the placeholder: other people's chats, and the change log.
-const POINTING_TABLES = ['changes', 'conversations', 'conversationMembers', 'messages'];
+// Rows that may still point at the placeholder: other people's chats, the blank jobs that their
+// applications name, and the change log.
+const POINTING_TABLES = ['jobs', 'changes', 'conversations', 'conversationMembers', 'messages'];
 
 async function arrange() {
     const server = await startServer();
@@ -93,6 +94,7 @@ test('a purge leaves nothing of the person but an anonymous placeholder', async 
         ['id', 'createdAt', 'language', 'deletedAt', 'purgedAt'],
     );
     assert.equal((await partner.get('/conversations')).items[0].id, conversation.id);
+    assert.equal((await partner.get('/me/applications')).items[0].job.state, 'removed');
 });
 
 test('a purge waits for its day, and an interrupted one is finished by the next run', async (t) => {

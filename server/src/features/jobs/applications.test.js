@@ -162,16 +162,30 @@ test('an applicant’s deletion withdraws and empties the application; the purge
     assert.deepEqual((await applicants()).items, []);
 });
 
-test('a poster’s deletion removes their jobs; the purge takes what was sent to them', async () => {
+test('a purged poster’s job stays in the applicant’s list as removed, and goes with the last application', async () => {
     const { poster, seeker, job, file, appliedJob } = await submitted();
-    await raiseAccountEvent(ctx, 'account:deleted', poster);
+    await postJob(poster);
+    const storedJobs = () =>
+        ctx.db
+            .selectFrom('jobs')
+            .select(['id', 'title', 'cityName'])
+            .where('posterId', '=', poster.id)
+            .execute();
+    await poster.delete('/me');
     assert.equal(await isOnBoard(stranger, 'jobsGlobal', job), false);
     assert.equal((await appliedJob()).state, 'removed');
+
     await raiseAccountEvent(ctx, 'account:purged', poster);
-    assert.deepEqual((await seeker.get('/me/applications')).items, []);
-    assert.deepEqual(
-        await ctx.db.selectFrom('jobs').select('id').where('id', '=', job.id).execute(),
-        [],
-    );
-    await assertFilesDeleted(ctx, file);
+    assert.deepEqual(await appliedJob(), {
+        state: 'removed',
+        title: null,
+        posterId: null,
+        posterName: null,
+    });
+    assert.equal((await fetchMedia(seeker, file.url)).status, 200);
+    assert.deepEqual(await storedJobs(), [{ id: job.id, title: '', cityName: null }]);
+
+    await seeker.delete('/me');
+    await raiseAccountEvent(ctx, 'account:purged', seeker);
+    assert.deepEqual(await storedJobs(), []);
 });

@@ -1,19 +1,33 @@
+// What the end of an account does to jobs and applications.
 import { releaseMedia } from '../media/index.js';
-import { markJobChanged, removeJobs } from './jobRules.js';
+import { removeJobs } from './jobRules.js';
 
-async function releaseAttachments(trx, condition) {
-    const rows = await trx
-        .selectFrom('applications')
-        .select('attachmentId')
-        .where(condition)
-        .where('attachmentId', 'is not', null)
-        .execute();
-    for (const { attachmentId } of rows) await releaseMedia(trx, [attachmentId]);
-}
+const BLANK_JOB = {
+    title: '',
+    category: '',
+    lat: null,
+    lng: null,
+    placeId: null,
+    cityName: null,
+    countryCode: null,
+    payMin: null,
+    payMax: null,
+    currency: null,
+    deadline: null,
+    closesAt: null,
+};
 
 export async function withdrawPerson(trx, { userId }) {
     const isTheirs = (eb) => eb('applicantId', '=', userId);
-    await releaseAttachments(trx, isTheirs);
+    const sent = await trx
+        .selectFrom('applications')
+        .select('attachmentId')
+        .where(isTheirs)
+        .execute();
+    await releaseMedia(
+        trx,
+        sent.map(({ attachmentId }) => attachmentId),
+    );
     await trx
         .updateTable('applications')
         .set({ state: 'withdrawn', note: '', attachmentId: null })
@@ -22,12 +36,31 @@ export async function withdrawPerson(trx, { userId }) {
     await removeJobs(trx, { posterId: userId });
 }
 
-/** Their jobs take other people's applications with them, so those files go too. */
+/** Deletes those of the jobs that are blank and that no application points at. */
+const dropUnneeded = (trx, condition) =>
+    trx
+        .deleteFrom('jobs')
+        .where(condition)
+        .where('title', '=', BLANK_JOB.title)
+        .where(({ not, exists, selectFrom }) =>
+            not(
+                exists(
+                    selectFrom('applications').select('jobId').whereRef('jobId', '=', 'jobs.id'),
+                ),
+            ),
+        )
+        .execute();
+
+/** Other people's applications are their own, so a job stays, blank, for as long as it has any. */
 export async function purgePerson(trx, { userId }) {
-    const theirJobs = trx.selectFrom('jobs').select('id').where('posterId', '=', userId);
-    const involvesThem = (eb) => eb('applicantId', '=', userId).or('jobId', 'in', theirJobs);
-    await releaseAttachments(trx, involvesThem);
-    await trx.deleteFrom('applications').where(involvesThem).execute();
-    const jobs = trx.deleteFrom('jobs').where('posterId', '=', userId).returning('id');
-    (await jobs.execute()).forEach(({ id }) => markJobChanged(trx, id));
+    const sent = await trx
+        .deleteFrom('applications')
+        .where('applicantId', '=', userId)
+        .returning('jobId')
+        .execute();
+    for (const { jobId } of sent) await dropUnneeded(trx, (eb) => eb('id', '=', jobId));
+
+    const isTheirs = (eb) => eb('posterId', '=', userId);
+    await trx.updateTable('jobs').set(BLANK_JOB).where(isTheirs).execute();
+    await dropUnneeded(trx, isTheirs);
 }
