@@ -61,6 +61,8 @@ export const shadows = {
 /** Keeps content readable on a tablet or a wide window. */
 export const column = { width: '100%', maxWidth: 720, alignSelf: 'center' };
 export const row = { flexDirection: 'row', alignItems: 'center' };
+/** Lets a text give way to its frame, even inside a word that is wider than the screen. */
+export const yielding = { flexShrink: 1, minWidth: 0, maxWidth: '100%' };
 export const centered = { alignItems: 'center', justifyContent: 'center' };
 export const disc = (size) => ({ ...centered, width: size, height: size, borderRadius: size / 2 });
 

@@ -1,20 +1,42 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 /**
  * A form checked by the server's own schema. `save(values, { idempotencyKey })` sends it; a failure
- * keeps what was typed, and sending the same values again reuses the key.
+ * keeps what was typed, and sending the same values again reuses the key. A field with files
+ * reports to `setUploading`: the form waits for them, and counts them as unsaved work.
  */
 export function useSaveForm({ schema, defaultValues, save, onSaved }) {
-    const { control, formState, handleSubmit, setError, clearErrors, setValue, getValues, reset } =
-        useForm({
-            resolver: zodResolver(schema),
-            defaultValues,
-        });
+    const {
+        control,
+        formState,
+        handleSubmit,
+        setError,
+        clearErrors,
+        setValue,
+        getValues,
+        setFocus,
+        reset,
+        subscribe,
+    } = useForm({
+        resolver: zodResolver(schema),
+        defaultValues,
+    });
     const [error, setFailure] = useState(null);
+    const [isUploading, setUploading] = useState(false);
     const attempt = useRef({});
+
+    // Why the last try failed may be untrue after an edit.
+    useEffect(
+        () =>
+            subscribe({
+                formState: { values: true },
+                callback: ({ type }) => type === 'change' && setFailure(null),
+            }),
+        [subscribe],
+    );
 
     async function send(values) {
         if (attempt.current.isRunning) return;
@@ -39,13 +61,16 @@ export function useSaveForm({ schema, defaultValues, save, onSaved }) {
         control,
         setValue,
         getValues,
+        setFocus,
         reset,
         error,
+        isUploading,
+        setUploading,
         clearProblems() {
             clearErrors();
             setFailure(null);
         },
-        isDirty: formState.isDirty,
+        isDirty: formState.isDirty || isUploading,
         isSaving: formState.isSubmitting,
         wasSaved: () => attempt.current.isSaved === true,
         submit: () => handleSubmit(send, () => setFailure({ code: 'INVALID_INPUT' }))(),

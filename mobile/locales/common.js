@@ -14,6 +14,8 @@ export default {
             hidePassword: 'Hide password',
             scrollToTop: 'Scroll to top',
             toMap: 'Go to the map',
+            readMore: 'Read more',
+            showLess: 'Show less',
         },
         tabs: {
             index: 'Map',
@@ -107,6 +109,8 @@ export default {
             hidePassword: 'Masquer le mot de passe',
             scrollToTop: 'Revenir en haut',
             toMap: 'Aller à la carte',
+            readMore: 'Lire la suite',
+            showLess: 'Réduire',
         },
         tabs: {
             index: 'Carte',
@@ -200,6 +204,8 @@ export default {
             hidePassword: 'Ficha nenosiri',
             scrollToTop: 'Rudi juu',
             toMap: 'Nenda kwenye ramani',
+            readMore: 'Soma zaidi',
+            showLess: 'Onyesha kidogo',
         },
         tabs: {
             index: 'Ramani',

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { applyToJob } from '../../api/listings';
 import { refreshApplications, useRouteJob } from '../../hooks/useListings';
 import { useSaveForm } from '../../hooks/useSaveForm';
-import { useWithUploads } from '../../hooks/useWithUploads';
 import { showToast } from '../../stores/feedback';
 import { updateQuery } from '../../stores/queryClient';
 import { goBack } from '../../utils/navigation';
@@ -14,19 +13,17 @@ import { Card, Text } from '../ui';
 
 function ApplyForm({ job }) {
     const { t } = useTranslation();
-    const form = useWithUploads(
-        useSaveForm({
-            schema: newApplication,
-            defaultValues: { note: '', attachmentId: null },
-            save: (application, options) => applyToJob(job.id, application, options),
-            onSaved({ id, state }) {
-                updateQuery(['jobs', job.id], { ...job, myApplication: { id, state } });
-                refreshApplications();
-                showToast(t('applications.sent'));
-                goBack();
-            },
-        }),
-    );
+    const form = useSaveForm({
+        schema: newApplication,
+        defaultValues: { note: '', attachmentId: null },
+        save: (application, options) => applyToJob(job.id, application, options),
+        onSaved({ id, state }) {
+            updateQuery(['jobs', job.id], { ...job, myApplication: { id, state } });
+            refreshApplications();
+            showToast(t('applications.sent'));
+            goBack();
+        },
+    });
 
     return (
         <FormScreen title={t('jobs.apply')} submitLabel={t('applications.send')} form={form}>

@@ -27,6 +27,13 @@ test('an ambiguous amount is not sent, and its cause is named', async () => {
     expect(save).not.toHaveBeenCalled();
 });
 
+test('the note of a failed try leaves once the form is edited', async () => {
+    await submitPrice('1.500', jest.fn());
+    expect(await screen.findByText('Check the fields marked in red.')).toBeVisible();
+    await userEvent.clear(screen.getByLabelText('Price'));
+    expect(screen.queryByText('Check the fields marked in red.')).toBeNull();
+});
+
 test('a failed save keeps what was typed, and its retry is the same write', async () => {
     const save = jest.fn().mockRejectedValueOnce({ code: 'OFFLINE' });
     await submitPrice('KSh 2,000/=', save);

@@ -3,7 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { fetchVerificationRequests, requestVerification } from '../../api/profiles';
 import { useSaveForm } from '../../hooks/useSaveForm';
-import { useWithUploads } from '../../hooks/useWithUploads';
 import { useUser } from '../../stores/session';
 import { SubmitButton } from '../form';
 import { DocumentField } from '../media';
@@ -11,14 +10,12 @@ import { Content, EmptyState, Loaded, Notice, Screen, Text } from '../ui';
 
 function RequestForm({ latest, onSent }) {
     const { t } = useTranslation();
-    const form = useWithUploads(
-        useSaveForm({
-            schema: verificationRequest,
-            defaultValues: { documentId: null },
-            save: requestVerification,
-            onSaved: () => onSent(),
-        }),
-    );
+    const form = useSaveForm({
+        schema: verificationRequest,
+        defaultValues: { documentId: null },
+        save: requestVerification,
+        onSaved: () => onSent(),
+    });
     return (
         <>
             {latest?.state === 'rejected' && (

@@ -7,7 +7,7 @@ import { Fill, Icon, IconButton, Labelled, Row, Text, Touchable } from '../ui';
 import { styles } from './styles/DocumentField.styles';
 import { UploadRows } from './UploadRows';
 
-/** Holds the id of one uploaded document, or null, in a form from `useWithUploads`. */
+/** Holds the id of one uploaded document, or null, in a form from `useSaveForm`. */
 export function DocumentField({ form, name, label, purpose }) {
     const { t } = useTranslation();
     const { onChange, problem } = useField(form, name);

@@ -8,7 +8,14 @@ import { queryClient } from '../../stores/queryClient';
 import { ChoiceField, SubmitButton } from '../form';
 import { Button, Sheet, Text } from '../ui';
 
-export function ReportSheet({ targetType, targetId, ownerId, ownerName: name, onClose }) {
+export function ReportSheet({
+    targetType,
+    targetId,
+    ownerId,
+    ownerName: name,
+    onBlocked,
+    onClose,
+}) {
     const { t } = useTranslation();
     const form = useSaveForm({
         schema: newReport,
@@ -21,6 +28,7 @@ export function ReportSheet({ targetType, targetId, ownerId, ownerName: name, on
     });
     const [block] = useAction(blockPerson, () => {
         showToast(t('safety.blocked', { name }));
+        onBlocked?.();
         queryClient.invalidateQueries();
     });
 

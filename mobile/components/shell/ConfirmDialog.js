@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { useFeedback } from '../../stores/feedback';
 import { Button, Icon, Text } from '../ui';
 import { styles } from './styles/ConfirmDialog.styles';
@@ -18,7 +18,7 @@ export function ConfirmDialog() {
             onRequestClose={() => answer(false)}
         >
             <View style={styles.scrim}>
-                <View style={styles.dialog}>
+                <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
                     <View style={[styles.iconDisc, isDestructive && styles.destructiveDisc]}>
                         <Icon
                             name={icon ?? (isDestructive ? 'warning' : 'help')}
@@ -44,7 +44,7 @@ export function ConfirmDialog() {
                             onPress={() => answer(true)}
                         />
                     </View>
-                </View>
+                </ScrollView>
             </View>
         </Modal>
     );

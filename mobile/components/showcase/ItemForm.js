@@ -2,7 +2,6 @@ import { ITEM_KINDS, MAX_ITEM_PHOTOS, newItem } from '@expert-market/domain/show
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSaveForm } from '../../hooks/useSaveForm';
-import { useWithUploads } from '../../hooks/useWithUploads';
 import {
     AmountField,
     CategoryField,
@@ -22,14 +21,12 @@ const photosOf = ({ photoIds, photos, thumbnails }) =>
 export function ItemForm({ item, save, onSaved, ...page }) {
     const { t } = useTranslation();
     const [photos, setPhotos] = useState(photosOf(item));
-    const form = useWithUploads(
-        useSaveForm({
-            schema: newItem,
-            defaultValues: valuesFor(newItem, item),
-            save,
-            onSaved,
-        }),
-    );
+    const form = useSaveForm({
+        schema: newItem,
+        defaultValues: valuesFor(newItem, item),
+        save,
+        onSaved,
+    });
     const photoIds = useField(form, 'photoIds');
     const kinds = ITEM_KINDS.map((value) => ({ value, label: t(`showcase.kinds.${value}`) }));
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { postStatus } from '../../api/statuses';
 import { useSaveForm } from '../../hooks/useSaveForm';
-import { useWithUploads } from '../../hooks/useWithUploads';
 import { showToast } from '../../stores/feedback';
 import { goBack } from '../../utils/navigation';
 import { FormScreen, TextField, useField } from '../form';
@@ -17,19 +16,17 @@ const schema = z.object({
 
 export function NewStatusScreen() {
     const { t } = useTranslation();
-    const form = useWithUploads(
-        useSaveForm({
-            schema,
-            defaultValues: { photos: [], caption: '' },
-            save: ({ photos, caption }, options) =>
-                postStatus({ mediaId: photos[0].id, caption }, options),
-            onSaved() {
-                refreshStatuses();
-                showToast(t('statuses.posted'));
-                goBack();
-            },
-        }),
-    );
+    const form = useSaveForm({
+        schema,
+        defaultValues: { photos: [], caption: '' },
+        save: ({ photos, caption }, options) =>
+            postStatus({ mediaId: photos[0].id, caption }, options),
+        onSaved() {
+            refreshStatuses();
+            showToast(t('statuses.posted'));
+            goBack();
+        },
+    });
     const photos = useField(form, 'photos');
     return (
         <FormScreen form={form} title={t('statuses.add')} submitLabel={t('statuses.post')}>

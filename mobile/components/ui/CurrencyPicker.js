@@ -19,7 +19,7 @@ function CurrencySheet({ value, onChange, onClose }) {
         .filter((code) => code.includes(typed.trim().toUpperCase()))
         .map((code) => ({ value: code, label: code }));
     return (
-        <Sheet title={t('form.currency')} onClose={onClose}>
+        <Sheet isTall title={t('form.currency')} onClose={onClose}>
             <SearchInput label={t('form.findCurrency')} value={typed} onChangeText={setTyped} />
             {options.length === 0 && <Text>{t('form.noCurrency')}</Text>}
             <ChoiceChips

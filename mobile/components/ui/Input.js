@@ -38,7 +38,15 @@ export function InputBox({
 }) {
     const [isFocused, setFocused] = useState(false);
     return (
-        <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid, style]}>
+        <View
+            style={[
+                styles.box,
+                isFocused && styles.focused,
+                isInvalid && styles.invalid,
+                isFocused && isInvalid && styles.focusedInvalid,
+                style,
+            ]}
+        >
             {icon && <Icon name={icon} color="muted" style={styles.icon} />}
             <Control
                 aria-label={label}

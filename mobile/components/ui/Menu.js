@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
+import { colors } from '../../constants/theme';
 import { Icon } from './Icon';
 import { styles } from './styles/Menu.styles';
 import { Text } from './Text';
@@ -33,16 +34,20 @@ export function MenuRow({ icon, label, hint, isDestructive, trailing, style, ...
 }
 
 /** The whole row is the switch, which makes a far larger target than the track. */
-export function SwitchRow({ value, onChange, ...props }) {
+export function SwitchRow({ value, onChange, isBusy, disabled, ...props }) {
     const track = (
         <View style={[styles.track, value && styles.trackOn]}>
-            <View style={styles.thumb} />
+            <View style={styles.thumb}>
+                {isBusy && <ActivityIndicator aria-hidden color={colors.primary} />}
+            </View>
         </View>
     );
     return (
         <MenuRow
             role="switch"
             aria-checked={value}
+            aria-busy={isBusy}
+            disabled={disabled || isBusy}
             onPress={() => onChange(!value)}
             trailing={track}
             {...props}

@@ -6,8 +6,11 @@ import { IconButton } from './IconButton';
 import { styles } from './styles/Sheet.styles';
 import { Text } from './Text';
 
-/** A short choice or form over the foot of the screen. Render it only while it is open. */
-export function Sheet({ title, onClose, children }) {
+/**
+ * A short choice or form over the foot of the screen. Render it only while it is open.
+ * `isTall` suits a search, whose box must stay put while its results come and go.
+ */
+export function Sheet({ title, isTall, onClose, children }) {
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
     return (
@@ -21,7 +24,9 @@ export function Sheet({ title, onClose, children }) {
         >
             <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
                 <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onClose} />
-                <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+                <View
+                    style={[styles.sheet, isTall && styles.tall, { paddingBottom: insets.bottom }]}
+                >
                     <View style={styles.head}>
                         <Text variant="title" role="heading" style={styles.title}>
                             {title}

@@ -23,11 +23,15 @@ export function EmptyState({ icon = 'search', title, hint, action, children }) {
     );
 }
 
-export const isGone = (error) => error?.code === 'NOT_FOUND' || error?.code === 'FORBIDDEN';
+// A link that was cut short holds something that is no id at all.
+const isBrokenLink = (error) => error?.code === 'INVALID_INPUT' && Boolean(error.fields?.id);
+
+export const isGone = (error) =>
+    error?.code === 'NOT_FOUND' || error?.code === 'FORBIDDEN' || isBrokenLink(error);
 
 export function ErrorState({ error, onRetry }) {
     const { t } = useTranslation();
-    const hint = describeError(error);
+    const hint = isBrokenLink(error) ? t('errors.NOT_FOUND') : describeError(error);
     if (isGone(error)) return <EmptyState icon="eye-off" title={t('states.gone')} hint={hint} />;
     const isOffline = error.code === 'OFFLINE';
     return (

@@ -13,7 +13,7 @@ export function Touchable({ label, role = 'button', disabled, style, ...props })
                 styles.target,
                 style,
                 pressed && styles.pressed,
-                disabled && styles.disabled,
+                disabled && !props['aria-busy'] && styles.disabled,
             ]}
             {...props}
         />

@@ -4,17 +4,17 @@ import { centered, colors, disc, radius, row, space } from '../../../constants/t
 export const styles = StyleSheet.create({
     scrim: { ...centered, flex: 1, backgroundColor: colors.scrim },
     dialog: {
-        alignItems: 'center',
-        gap: space.sm,
+        flexGrow: 0,
         width: '88%',
         maxWidth: 400,
-        padding: space.xl,
+        maxHeight: '90%',
         borderRadius: radius.card,
         backgroundColor: colors.white,
     },
+    content: { alignItems: 'center', gap: space.sm, padding: space.xl },
     iconDisc: { ...disc(50), backgroundColor: colors.primaryTint },
     destructiveDisc: { backgroundColor: colors.dangerTint },
-    words: { textAlign: 'center' },
+    words: { alignSelf: 'stretch', textAlign: 'center' },
     buttons: { ...row, flexWrap: 'wrap', alignSelf: 'stretch', gap: space.sm, marginTop: space.sm },
     button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

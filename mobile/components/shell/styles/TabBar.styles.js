@@ -8,5 +8,5 @@ export const styles = StyleSheet.create({
     iconDisc: disc(40),
     activeDisc: { borderWidth: 1, borderColor: colors.glass, backgroundColor: colors.navyRaised },
     badge: { position: 'absolute', top: -2, left: 24 },
-    label: { letterSpacing: -0.2 },
+    label: { fontSize: 11, letterSpacing: -0.2 },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { centered, colors, radius, row, space } from '../../../constants/theme';
+import { centered, colors, radius, row, space, yielding } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     tag: {
@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
         paddingVertical: 2,
         borderRadius: radius.tag,
     },
-    tagText: { flexShrink: 1 },
+    tagText: { ...yielding },
     count: {
         ...centered,
         minWidth: 20,

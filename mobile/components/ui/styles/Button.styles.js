@@ -1,5 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { TOUCH_TARGET, colors, radius, row, shadows, space } from '../../../constants/theme';
+import {
+    TOUCH_TARGET,
+    colors,
+    radius,
+    row,
+    shadows,
+    space,
+    yielding,
+} from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     button: {
@@ -11,7 +19,7 @@ export const styles = StyleSheet.create({
         borderRadius: radius.card,
     },
     gradient: { ...StyleSheet.absoluteFillObject, borderRadius: radius.card },
-    label: { flexShrink: 1, textAlign: 'center' },
+    label: { ...yielding, textAlign: 'center' },
     primary: { ...shadows.action, backgroundColor: colors.primary },
     secondary: { backgroundColor: colors.white, borderWidth: 1, borderColor: colors.edge },
     tinted: {

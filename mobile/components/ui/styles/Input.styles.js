@@ -16,6 +16,7 @@ export const styles = StyleSheet.create({
         boxShadow: `0 0 0 1px ${colors.primary}`,
     },
     invalid: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
+    focusedInvalid: { boxShadow: `0 0 0 1px ${colors.danger}` },
     icon: { marginLeft: space.md },
     input: {
         ...type.input,
@@ -27,5 +28,6 @@ export const styles = StyleSheet.create({
         outlineWidth: 0,
         outlineStyle: 'solid',
     },
-    multiline: { minHeight: 110, textAlignVertical: 'top' },
+    // A browser's text area has to be told to grow, as a phone's input does by itself.
+    multiline: { minHeight: 110, maxHeight: 240, fieldSizing: 'content', textAlignVertical: 'top' },
 });

@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
         borderTopRightRadius: radius.sheet,
         backgroundColor: colors.white,
     },
+    tall: { height: '90%', maxHeight: '90%' },
     head: {
         ...row,
         gap: space.sm,

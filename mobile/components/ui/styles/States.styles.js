@@ -9,7 +9,7 @@ export const styles = StyleSheet.create({
         paddingVertical: space.section,
     },
     iconDisc: { ...disc(72), marginBottom: space.xs, backgroundColor: colors.primaryTint },
-    words: { textAlign: 'center', maxWidth: 360 },
+    words: { textAlign: 'center', width: '100%', maxWidth: 360 },
     action: { marginTop: space.sm, paddingHorizontal: space.xl },
     skeleton: { ...column, gap: space.md },
     skeletonCard: {
