@@ -46,7 +46,7 @@ async function serveApi(api, ctx) {
     await api.register(compress, COMPRESSION);
     guardRoutes(api, ctx);
     api.setNotFoundHandler(() => Promise.reject(notFound()));
-    api.get('/health', { config: { access: 'public' } }, () => ({ status: 'ok' }));
+    api.get('/health', { config: { access: 'public' } }, ctx.health);
     api.get('/openapi.json', { config: { access: 'public' } }, () => api.swagger());
 
     for (const plugin of ctx.config.plugins ?? (await importPlugins())) {
@@ -65,6 +65,8 @@ export async function buildApp(config) {
         bodyLimit: MAX_BODY_BYTES,
         trustProxy: (_address, hop) => hop < config.TRUST_PROXY_HOPS,
         frameworkErrors: replyWithFailure,
+        // Fastify's own refusal has no code, and a request on an open connection can still be served.
+        return503OnClosing: false,
         // Loading a large map index takes longer than the default ten seconds allow.
         pluginTimeout: 0,
     });

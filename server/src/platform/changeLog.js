@@ -14,6 +14,15 @@ export async function openChangeLog({ db, dialect, log }) {
     let position = newest.seq ?? 0;
     let running = Promise.resolve();
     let waiting = null;
+    let isFailing = false;
+
+    const noteSuccess = () => void (isFailing = false);
+
+    // Once an outage, not at every poll.
+    function noteFailure(err) {
+        if (!isFailing) log.error({ err }, 'change log not read');
+        isFailing = true;
+    }
 
     async function readNewEntries() {
         waiting = null;
@@ -36,9 +45,7 @@ export async function openChangeLog({ db, dialect, log }) {
     /** Resolves once followers have seen all that was committed before the call. */
     function catchUp() {
         // After a failure the position has not moved, so the next poll tries again.
-        waiting ??= running = running
-            .then(readNewEntries)
-            .catch((err) => log.error({ err }, 'change log not read'));
+        waiting ??= running = running.then(readNewEntries).then(noteSuccess, noteFailure);
         return waiting;
     }
 

@@ -1,5 +1,5 @@
 import { mkdir } from 'node:fs/promises';
-import Redis from 'ioredis';
+import { Refusal } from '@expert-market/domain/errors';
 import { openChangeLog } from './changeLog.js';
 import { openDatabase } from './database.js';
 import { openDialect } from './dialect.js';
@@ -7,6 +7,7 @@ import { createEvents } from './events.js';
 import { createLogger } from './logger.js';
 import { createRateLimits } from './rateLimits.js';
 import { openRealtime } from './realtime.js';
+import { openRelay } from './relay.js';
 import { createScheduler } from './scheduler.js';
 import { openStorage } from './storage.js';
 import { loadSecret } from './storedValues.js';
@@ -32,19 +33,24 @@ export async function openData(config) {
 
 /** All that a serving process shares between its features. */
 export async function openContext(config) {
-    const data = await openData(config);
-    const redis = config.REDIS_URL && new Redis(config.REDIS_URL, { maxRetriesPerRequest: null });
-    redis?.on('error', (error) => data.log.warn({ code: error.code }, 'Redis connection lost'));
-    const ctx = { ...data, redis };
+    const data = await openData({ ...config, isServing: true });
+    const relay = config.REDIS_URL && (await openRelay(data));
+    relay?.on('changed', data.changes.catchUp);
+    const ctx = { ...data, relay };
     ctx.rateLimit = createRateLimits(ctx);
     ctx.scheduler = createScheduler(ctx);
     ctx.tokens = createTokens(ctx.secrets.tokens);
     ctx.viewers = await openViewers(ctx);
     ctx.realtime = await openRealtime(ctx);
+    ctx.health = () => {
+        if (!ctx.dialect.isUp()) throw new Refusal('SERVER_UNAVAILABLE');
+        return { status: !relay || relay.isUp() ? 'ok' : 'degraded' };
+    };
     ctx.close = async () => {
         await ctx.scheduler.stop();
-        redis?.disconnect();
         await data.close();
+        // Last, so that the last commits are still announced.
+        await relay?.close();
     };
     return ctx;
 }

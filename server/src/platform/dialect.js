@@ -4,6 +4,7 @@ import Sqlite from 'better-sqlite3';
 import { PostgresDialect, SqliteAdapter, SqliteDialect, sql } from 'kysely';
 import pg from 'pg';
 import { storedForm } from './columnTypes.js';
+import { openPool } from './postgresPool.js';
 
 const CHANGE_LOG_LOCK = 7001;
 const BULK_CACHE_KIB = 512 * 1024;
@@ -32,6 +33,9 @@ function sqlite({ DATA_DIR }) {
         kysely: new AtomicMigrationsDialect({
             database: { prepare, close: () => database.close() },
         }),
+        // A file has no outages.
+        isUp: () => true,
+        watch() {},
         addSerialKey: (table, name) =>
             table.addColumn(name, 'integer', (column) => column.primaryKey().autoIncrement()),
         // Writers already take turns.
@@ -64,16 +68,15 @@ function sqlite({ DATA_DIR }) {
     };
 }
 
-function postgres({ DATABASE_URL }, log) {
+function postgres(config, log) {
     pg.types.setTypeParser(pg.types.builtins.INT8, Number);
     pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-    const pool = new pg.Pool({ connectionString: DATABASE_URL, connectionTimeoutMillis: 10_000 });
-    const reportLoss = (error) => log.warn({ code: error.code }, 'database connection lost');
-    pool.on('error', reportLoss);
-    pool.on('connect', (client) => client.on('error', reportLoss));
+    const pool = openPool(config, log);
     return {
         name: 'postgres',
         kysely: new PostgresDialect({ pool }),
+        isUp: pool.isUp,
+        watch: pool.watch,
         addSerialKey: (table, name) =>
             table.addColumn(name, 'bigserial', (column) => column.primaryKey()),
         lockRows: (query) => query.forNoKeyUpdate(),

@@ -1,7 +1,7 @@
 import { Refusal, STATUS_BY_CODE } from '@expert-market/domain/errors';
+import { isOutage } from './outages.js';
 
 const DISK_FULL = new Set(['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100']);
-const STORE_UNREACHABLE = new Set(['ECONNREFUSED', 'ECONNRESET', 'SQLITE_BUSY', '57P01', '57P03']);
 
 function codeOf(error) {
     if (error.statusCode === 413) return 'REQUEST_TOO_LARGE';
@@ -9,7 +9,7 @@ function codeOf(error) {
     if (error.statusCode >= 400 && error.statusCode < 500) return 'INVALID_INPUT';
     const cause = error.cause?.code ?? error.code;
     if (DISK_FULL.has(cause)) return 'STORAGE_FULL';
-    return STORE_UNREACHABLE.has(cause) ? 'SERVER_UNAVAILABLE' : 'SERVER_ERROR';
+    return isOutage(error) ? 'SERVER_UNAVAILABLE' : 'SERVER_ERROR';
 }
 
 /** What a client is told of any failure, over HTTP or a socket. Faults of ours are logged. */

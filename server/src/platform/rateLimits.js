@@ -1,9 +1,9 @@
 import { Refusal } from '@expert-market/domain/errors';
 import { RateLimiterMemory, RateLimiterRedis } from 'rate-limiter-flexible';
 
-/** `rateLimit(name, count, seconds)` gives a limiter that all servers share when Redis is set. */
+/** `rateLimit(name, count, seconds)` gives a limiter. Servers share it while Redis answers. */
 export const createRateLimits =
-    ({ config, redis }) =>
+    ({ config, relay }) =>
     (name, count, seconds) => {
         const options = {
             keyPrefix: `limit:${name}`,
@@ -11,10 +11,11 @@ export const createRateLimits =
             duration: seconds,
         };
         const local = new RateLimiterMemory(options);
-        const limiter = redis
+        const limiter = relay
             ? new RateLimiterRedis({
                   ...options,
-                  storeClient: redis,
+                  keyPrefix: `${relay.namespace}:${options.keyPrefix}`,
+                  storeClient: relay.redis,
                   insuranceLimiter: local,
                   rejectIfRedisNotReady: true,
               })

@@ -1,8 +1,8 @@
 import { parseOrRefuse } from '@expert-market/domain/fields';
-import { createAdapter } from '@socket.io/redis-streams-adapter';
 import { Server } from 'socket.io';
 import { authenticate } from './authGuard.js';
 import { describeFailure } from './errors.js';
+import { createReconnections } from './reconnections.js';
 import { personOf } from './viewers.js';
 
 const MAX_EVENT_BYTES = 64 * 1024;
@@ -12,8 +12,8 @@ export async function openRealtime(ctx) {
     const io = new Server({
         serveClient: false,
         maxHttpBufferSize: MAX_EVENT_BYTES,
-        ...(ctx.redis && { adapter: createAdapter(ctx.redis) }),
     });
+    const reconnectAll = createReconnections(io);
     const clientEvents = new Map();
     const eventsPerAccount = ctx.rateLimit('socket-events', 1200, 60);
     const connectionsPerAccount = ctx.rateLimit('socket-connections', 120, 60);
@@ -23,6 +23,14 @@ export async function openRealtime(ctx) {
         [...(io.sockets.adapter.rooms.get(roomOf(userId)) ?? [])].map((id) =>
             io.sockets.sockets.get(id),
         );
+
+    const emitHere = (userId, name, payload) => io.to(roomOf(userId)).emit(name, payload);
+
+    async function refreshViewer(socket) {
+        const viewer = await ctx.viewers.find(socket.claims);
+        if (viewer) socket.viewer = viewer;
+        else socket.disconnect(true);
+    }
 
     async function answer(socket, { schema, handle }, payload) {
         try {
@@ -46,6 +54,8 @@ export async function openRealtime(ctx) {
 
     io.on('connection', (socket) => {
         socket.join(roomOf(socket.viewer.id));
+        // A sign-out or block during the handshake found no socket to tell.
+        refreshViewer(socket).catch(() => socket.conn.close());
         const expiry = setTimeout(
             () => socket.disconnect(true),
             socket.claims.expiresAt - Date.now(),
@@ -66,11 +76,13 @@ export async function openRealtime(ctx) {
 
     await ctx.changes.follow(async (subjects) => {
         for (const socket of subjects.map(personOf).flatMap(localSockets)) {
-            const viewer = await ctx.viewers.find(socket.claims);
-            if (viewer) socket.viewer = viewer;
-            else socket.disconnect(true);
+            await refreshViewer(socket);
         }
     });
+    ctx.relay?.on('event', emitHere);
+    ctx.relay?.on('gap', reconnectAll);
+    // What an app reported or fetched during the outage was refused.
+    await ctx.dialect.watch(reconnectAll);
 
     return {
         io,
@@ -79,6 +91,14 @@ export async function openRealtime(ctx) {
         /** `handle(payload, socket)`; its result, or `{ code }`, is the acknowledgement. */
         on: (name, schema, handle) => clientEvents.set(name, { schema, handle }),
         /** Reaches all of a person's devices, on every server. */
-        emitTo: (userId, name, payload) => io.to(roomOf(userId)).emit(name, payload),
+        emitTo(userId, name, payload) {
+            emitHere(userId, name, payload);
+            ctx.relay?.send('event', userId, name, payload);
+        },
+        /** For when events may be owed that will never be sent: every app catches up. */
+        reportGap() {
+            reconnectAll();
+            ctx.relay?.send('gap');
+        },
     };
 }

@@ -21,8 +21,9 @@ export function createScheduler({ db, log }) {
     }
 
     async function runIfDue(name, timer) {
-        const attempt = claim(name, timer.nextRun())
-            .then((isOurs) => isOurs && jobs.get(name).work())
+        const { work, onEveryServer } = jobs.get(name);
+        const attempt = Promise.resolve(onEveryServer || claim(name, timer.nextRun()))
+            .then((isOurs) => isOurs && work())
             .catch((err) => log.error({ err, job: name }, 'scheduled job failed'));
         running.add(attempt);
         await attempt;
@@ -30,7 +31,9 @@ export function createScheduler({ db, log }) {
     }
 
     return {
-        add: (name, pattern, work) => jobs.set(name, { pattern, work }),
+        /** One server runs each turn, unless the job looks after a machine's own disk. */
+        add: (name, pattern, work, { onEveryServer } = {}) =>
+            jobs.set(name, { pattern, work, onEveryServer }),
         run: (name) => jobs.get(name).work(),
         start() {
             for (const [name, { pattern }] of jobs) {

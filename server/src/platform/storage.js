@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { open, stat } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
 import path from 'node:path';
 import { FSDriver } from 'flydrive/drivers/fs';
 import * as z from 'zod';
@@ -34,51 +34,17 @@ function onDisk({ DATA_DIR }) {
     };
 }
 
-async function inBucket(settings) {
-    // Loaded on demand: the SDK adds much to the start-up time of a server that has no bucket.
-    const { GetObjectCommand, S3Client } = await import('@aws-sdk/client-s3');
-    const { S3Driver } = await import('flydrive/drivers/s3');
-    const bucket = settings.S3_BUCKET;
-    const client = new S3Client({
-        region: settings.S3_REGION,
-        endpoint: settings.S3_ENDPOINT,
-        forcePathStyle: settings.S3_ENDPOINT !== undefined,
-        credentials: {
-            accessKeyId: settings.S3_ACCESS_KEY_ID,
-            secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
-        },
-        // Many S3-compatible servers refuse the checksum trailers that the SDK adds by default.
-        requestChecksumCalculation: 'WHEN_REQUIRED',
-        responseChecksumValidation: 'WHEN_REQUIRED',
-        // A slow phone holds its socket for a whole download, so the default 50 would run out.
-        requestHandler: { httpAgent: { maxSockets: 2000 }, httpsAgent: { maxSockets: 2000 } },
-    });
-    const driver = new S3Driver({ client, bucket, visibility: 'private', supportsACL: false });
-    return {
-        async put(key, file) {
-            const { size } = await stat(file);
-            await driver.putStream(key, createReadStream(file), { contentLength: size });
-        },
-        async read(key, range) {
-            const Range = range && `bytes=${range.start}-${range.end}`;
-            const object = await client.send(
-                new GetObjectCommand({ Bucket: bucket, Key: key, Range }),
-            );
-            return object.Body;
-        },
-        remove: (key) => driver.delete(key),
-        close: () => client.destroy(),
-    };
-}
-
 /**
  * Where files live: under DATA_DIR, or in a bucket once any S3 setting is given. `put(key, file)`
- * resolves when the copy is durable. `read(key, { start, end })` gives a stream, both ends included;
- * flydrive reads whole files only, so it goes to the store itself.
+ * resolves when the copy is durable. `read(key, { start, end })` gives a stream, both ends included.
  */
 export async function openStorage(config) {
     const wantsBucket = Object.keys(s3Settings.shape).some((name) => config.env[name]);
-    return wantsBucket ? inBucket(readSettings(s3Settings, config.env)) : onDisk(config);
+    if (!wantsBucket) return onDisk(config);
+    const settings = readSettings(s3Settings, config.env);
+    // Loaded on demand: the SDK adds much to the start-up time of a server that has no bucket.
+    const { openBucket } = await import('./bucket.js');
+    return openBucket(settings);
 }
 
 export const isMissingFile = (error) => error.code === 'ENOENT' || error.name === 'NoSuchKey';

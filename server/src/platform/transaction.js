@@ -8,14 +8,26 @@ const pendingByTransaction = new WeakMap();
  */
 export async function transaction(ctx, work) {
     const pending = { subjects: new Set(), effects: [] };
-    const result = await ctx.db.transaction().execute(async (trx) => {
+    let isCommitting = false;
+    const attempt = ctx.db.transaction().execute(async (trx) => {
         pendingByTransaction.set(trx, pending);
         const value = await work(trx);
         // Last, because on PostgreSQL it holds a lock that all such writers share.
         if (pending.subjects.size > 0) await ctx.changes.append(trx, [...pending.subjects]);
+        isCommitting = true;
         return value;
     });
-    if (pending.subjects.size > 0) await ctx.changes.catchUp();
+    const result = await attempt.catch((error) => {
+        // PostgreSQL may have committed and only its answer be lost. A retry then announces nothing.
+        const isInDoubt = isCommitting && ctx.dialect.name === 'postgres';
+        if (isInDoubt && pending.effects.length > 0) ctx.realtime?.reportGap();
+        throw error;
+    });
+    if (pending.subjects.size > 0) {
+        // Sooner than their next poll, since the writer's next request may go to any of them.
+        ctx.relay?.send('changed');
+        await ctx.changes.catchUp();
+    }
     for (const effect of pending.effects) {
         try {
             await effect(ctx);

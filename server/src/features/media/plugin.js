@@ -22,8 +22,8 @@ export default async function mediaPlugin(api, ctx) {
         releaseMediaWhere(trx, (eb) => eb('ownerId', '=', userId)),
     );
 
-    ctx.scheduler.add('sweep-media', '*/10 * * * *', async () => {
-        await sweepWorkFolders(ctx.config);
-        await sweepMedia(ctx);
+    ctx.scheduler.add('sweep-media', '*/10 * * * *', () => sweepMedia(ctx));
+    ctx.scheduler.add('sweep-work-folders', '*/10 * * * *', () => sweepWorkFolders(ctx.config), {
+        onEveryServer: true,
     });
 }
