@@ -23,7 +23,8 @@ export const scratchFolder = (name) => mkdtemp(path.join(tmpdir(), `expert-marke
 
 /**
  * Runs a server until `stop()`, which also deletes its `folder`, or until this process ends.
- * `probe` throws while it is not ready. `restart()` keeps its port and its data.
+ * `probe` throws while it is not ready. `restart` keeps its port and its data, and stays down
+ * until its `meanwhile()` is done.
  */
 export async function startService({ program, args, options, folder, stopSignal, probe }) {
     let child;
@@ -43,15 +44,15 @@ export async function startService({ program, args, options, folder, stopSignal,
         });
     }
 
-    async function halt() {
-        kill();
+    async function halt(signal = stopSignal) {
+        child.kill(signal);
         await exited;
     }
 
     process.on('exit', kill);
     await start();
     return {
-        restart: () => halt().then(start),
+        restart: ({ signal, meanwhile } = {}) => halt(signal).then(meanwhile).then(start),
         async stop() {
             await halt();
             process.off('exit', kill);

@@ -6,7 +6,7 @@ import { after, test } from 'node:test';
 import { fillSampleWorld } from '../features/samples/index.js';
 import { readConfig } from '../platform/config.js';
 import { openData } from '../platform/context.js';
-import { createDataStore } from '../testing/dataStore.js';
+import { ON_DISK, createDataStore } from '../testing/dataStore.js';
 import { uploadPhoto } from '../testing/media.js';
 import { NAIROBI, PASSWORD, startServer } from '../testing/server.js';
 import { operate } from '../testing/serverProcess.js';
@@ -20,11 +20,11 @@ after(async () => {
     for (const store of stores) await store.remove();
 });
 
-/** With TEST_DATABASE_URL the default is PostgreSQL, so asking for SQLite moves between the two. */
+/** Where the default is PostgreSQL and a bucket, asking for SQLite moves between the two kinds. */
 async function emptyPlace(kind) {
     const store = await createDataStore();
     stores.push(store);
-    return { ...store.settings, ...(kind === 'sqlite' && { DATABASE_URL: '' }) };
+    return { ...store.settings, ...(kind === 'sqlite' && { DATABASE_URL: '', ...ON_DISK }) };
 }
 
 async function succeed(settings, ...args) {
@@ -118,7 +118,7 @@ test('a photo replaced in the middle of a backup leaves no row without its file'
 });
 
 test('nothing is overwritten, and a damaged or incomplete backup is not taken for whole', async () => {
-    const { env, signUp } = await startServer();
+    const { env, signUp } = await startServer(ON_DISK);
     const file = path.join(folder, 'guarded.tar.gz');
     const assertFails = async (settings, args, message) => {
         const { exitCode, output } = await operate(settings, ...args);

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
 import { test } from 'node:test';
 import { say } from '../../testing/chat.js';
+import { listStoredFiles } from '../../testing/dataStore.js';
 import { liveFully } from '../../testing/fullLife.js';
 import { isOnBoard } from '../../testing/listings.js';
 import { NAIROBI, PASSWORD, assertRefused, eventually, startServer } from '../../testing/server.js';
@@ -71,18 +70,14 @@ test('a purge leaves nothing of the person but an anonymous placeholder', async 
     await issueResetCode(ctx, owner.email);
     const { publicPoint } = await owner.get('/me');
     const traces = [WORD, owner.email, HOME.lat, HOME.lng, `:${publicPoint.lng},`].map(String);
-    const storedFiles = () =>
-        readdirSync(path.join(env.DATA_DIR, 'media'), { recursive: true, withFileTypes: true })
-            .filter((entry) => entry.isFile())
-            .map((entry) => entry.name);
     assert.ok((await tablesHolding(ctx, traces)).length > 10);
-    assert.ok(storedFiles().length > 4);
+    assert.ok((await listStoredFiles(env)).length > 4);
 
     await owner.delete('/me');
     await runJobsAfter(t, ctx, PURGE_AFTER_DAYS + 1);
 
     assert.deepEqual(await tablesHolding(ctx, traces), []);
-    assert.deepEqual(storedFiles(), []);
+    assert.deepEqual(await listStoredFiles(env), []);
     const pointing = await tablesHolding(ctx, [owner.id]);
     assert.deepEqual(
         pointing.filter((name) => !POINTING_TABLES.includes(name)),
