@@ -5,6 +5,7 @@ import { PostgresDialect, SqliteAdapter, SqliteDialect, sql } from 'kysely';
 import pg from 'pg';
 import { storedForm } from './columnTypes.js';
 import { openPool } from './postgresPool.js';
+import { keepStatements } from './sqliteStatements.js';
 
 const CHANGE_LOG_LOCK = 7001;
 const BULK_CACHE_KIB = 512 * 1024;
@@ -26,8 +27,9 @@ function sqlite({ DATA_DIR }) {
     database.pragma('synchronous = FULL');
     database.pragma('foreign_keys = ON');
     database.pragma('secure_delete = ON');
+    const statementOf = keepStatements(database);
     // A deferred transaction fails at once if another process wrote since its first read.
-    const prepare = (text) => database.prepare(text === 'begin' ? 'begin immediate' : text);
+    const prepare = (text) => statementOf(text === 'begin' ? 'begin immediate' : text);
     return {
         name: 'sqlite',
         kysely: new AtomicMigrationsDialect({
