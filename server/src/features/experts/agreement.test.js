@@ -22,7 +22,8 @@ const PHONE = { width: 390, height: 844 };
 /** Built with other rates, then grown, edited and thinned, so that every way of changing is used. */
 async function buildWorld() {
     const rows = fc.sample(random.expertRow, { seed: 1, numRuns: 6500 });
-    const tree = new ExpertTree(rows.slice(0, 3000).map(toRecord), { perUsd: { USD: 1, KES: 9 } });
+    const batches = [0, 1500].map((at) => rows.slice(at, at + 1500).map(toRecord));
+    const tree = await ExpertTree.load(batches, { perUsd: { USD: 1, KES: 9 } });
     await tree.changeRates(rates, async () => {});
     const kept = new Map(rows.slice(0, 6000).map((row) => [row.id, row]));
     tree.apply(rows.slice(3000, 6000).map((row) => ({ after: toRecord(row) })));

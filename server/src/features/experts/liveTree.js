@@ -1,22 +1,14 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { personOf } from '../../platform/viewers.js';
 import { ExpertTree } from './mapIndex/expertTree.js';
-import { readAllExpertRows, readExpertRows } from './queries.js';
-import { looksDifferent, toRecord } from './records.js';
+import { readAllExperts, readExperts } from './queries.js';
+import { looksDifferent } from './records.js';
 
 /** Each change may rebuild two leaves, so this many keep a turn of the event loop short. */
 const CHANGES_PER_TURN = 4;
 
-async function loadRecords(db) {
-    const records = [];
-    for await (const rows of readAllExpertRows(db))
-        for (const row of rows) records.push(toRecord(row));
-    return records;
-}
-
 async function readChanges(db, tree, ids) {
-    const rows = await readExpertRows(db, ids);
-    const records = new Map(rows.map((row) => [row.id, toRecord(row)]));
+    const records = new Map((await readExperts(db, ids)).map((expert) => [expert.id, expert]));
     return ids
         .map((id) => ({ before: tree.find(id), after: records.get(id) }))
         .filter(({ before, after }) => looksDifferent(before, after));
@@ -45,7 +37,7 @@ export async function openLiveTree({ db, changes, catalog }, listener) {
     }
 
     await changes.follow(follow, async () => {
-        tree = new ExpertTree(await loadRecords(db), catalog.rates);
+        tree = await ExpertTree.load(readAllExperts(db), catalog.rates);
     });
     return tree;
 }

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { isListed } from '../../platform/visibility.js';
+import { toRecord } from './records.js';
 
-const LOAD_BATCH_SIZE = 1000;
+const LOAD_BATCH_SIZE = 2500;
 
 const serviceNames = (eb) =>
     eb
@@ -27,11 +28,12 @@ const selectExperts = (db) =>
             ]),
         );
 
-/** Those of these people who are on the map or on the global board. */
-export const readExpertRows = (db, ids) => selectExperts(db).where('id', 'in', ids).execute();
+/** The records of those of these people who are on the map or on the global board. */
+export const readExperts = async (db, ids) =>
+    (await selectExperts(db).where('id', 'in', ids).execute()).map(toRecord);
 
 /** The same for everyone, a batch at a time. */
-export async function* readAllExpertRows(db) {
+export async function* readAllExperts(db) {
     let lastId = '';
     for (;;) {
         const rows = await selectExperts(db)
@@ -39,7 +41,7 @@ export async function* readAllExpertRows(db) {
             .orderBy('id')
             .limit(LOAD_BATCH_SIZE)
             .execute();
-        yield rows;
+        yield rows.map(toRecord);
         if (rows.length < LOAD_BATCH_SIZE) return;
         lastId = rows.at(-1).id;
     }

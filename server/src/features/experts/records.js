@@ -38,7 +38,9 @@ function precisionOf({ locationMode, exactPin }) {
     return exactPin ? 'exact' : 'area';
 }
 
-/** Makes a record from a row of `readExpertRows`. Someone who is off the map has no point. */
+let lastRevision = 0;
+
+/** Makes a record from a row of the database. Someone who is off the map has no point. */
 export function toRecord(row) {
     const isOnMap = row.expertMode && row.pinLat !== null;
     return {
@@ -60,11 +62,12 @@ export function toRecord(row) {
         workWords: wordsOfWork(`${row.titlesJson}${SERVICE_SEPARATOR}${row.serviceNames ?? ''}`),
         // Stands for the parts of a card that stay in the database, so that a change to one shows.
         cardChecksum: crc32(row.cardDetails) | 0,
-        node: null,
+        // Tells this reading of the row from any other, however often it is packed and unpacked.
+        revision: (lastRevision = (lastRevision + 1) | 0),
     };
 }
 
-const contentOf = (record) => record && JSON.stringify({ ...record, node: null });
+const contentOf = (record) => record && JSON.stringify({ ...record, revision: 0 });
 
 /** False for a change that others cannot see, such as a move within one cell. */
 export const looksDifferent = (before, after) => contentOf(before) !== contentOf(after);

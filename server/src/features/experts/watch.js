@@ -70,7 +70,9 @@ export class Watch {
         return {
             watchId: this.query.watchId ?? null,
             total: next.total,
-            pins: next.experts.filter((expert) => experts.get(expert.id) !== expert).map(toPin),
+            pins: next.experts
+                .filter((expert) => experts.get(expert.id)?.revision !== expert.revision)
+                .map(toPin),
             clusters: next.clusters.filter(
                 (cluster) =>
                     !clusters.has(cluster.id) || !isSameCluster(cluster, clusters.get(cluster.id)),

@@ -20,7 +20,10 @@ function addRows(window, { lat, lng, y, experts }, mask) {
             const row = lowestRow(word, bits);
             const x = gridX(lng[row]);
             const group = window.groupAt(x, y[row]);
-            if (group.count === 0) group.expert = experts[row];
+            if (group.count === 0) {
+                group.experts = experts;
+                group.expertRow = row;
+            }
             group.addPoint(lat[row], lng[row], x, y[row]);
         }
     }

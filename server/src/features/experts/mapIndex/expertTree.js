@@ -1,33 +1,12 @@
+import { Crowd } from './crowd.js';
+import { Directory, keyOf } from './directory.js';
 import { Leaf } from './leaf.js';
+import { PackedExperts } from './packedExperts.js';
 import { MAX_LEAF_ROWS } from './rowSets.js';
 
-const SAMPLE_SIZE = 255;
-
-/** The middle of the axis on which a sample of the experts is more spread out. */
-function chooseCut(experts) {
-    const stride = experts.length / SAMPLE_SIZE;
-    const [byLat, byLng] = ['lat', 'lng'].map((axis) => {
-        const values = new Float64Array(SAMPLE_SIZE)
-            .map((_, at) => experts[Math.floor(at * stride)][axis])
-            .sort();
-        return { axis, cut: values[SAMPLE_SIZE >> 1], spread: values.at(-1) - values[0] };
-    });
-    return byLat.spread > byLng.spread ? byLat : byLng;
-}
-
-/** Those on the cut go to the smaller side, so even a crowd at one point divides. */
-function divide(experts, { axis, cut }) {
-    const low = [];
-    const high = [];
-    for (const expert of experts) {
-        const value = (axis === 'lat' ? expert.lat : expert.lng) ?? 0;
-        const isLow = value === cut ? low.length < high.length : value < cut;
-        (isLow ? low : high).push(expert);
-    }
-    return [low, high];
-}
-
 const createNode = () => ({ leaf: null, axis: null, cut: 0, low: null, high: null });
+
+const listIn = (map, key) => map.get(key) ?? map.set(key, []).get(key);
 
 function collectNodes(node, bbox, found) {
     if (node.leaf) {
@@ -47,31 +26,55 @@ export const WORLD = [-180, -90, 180, 90];
  * point and are filed at 0, 0. A change rebuilds one leaf, so nothing is ever compacted.
  */
 export class ExpertTree {
-    // Many small maps, because growing one of a million entries would stall the server.
-    #shards = Array.from({ length: 256 }, () => new Map());
+    #directory = new Directory();
     #root = createNode();
 
     constructor(experts, rates) {
         this.rates = rates;
-        for (const expert of experts) this.#shardOf(expert.id).set(expert.id, expert);
-        this.#fill(this.#root, experts);
+        this.#fill(this.#root, Crowd.of([new PackedExperts(experts)]));
     }
 
-    #shardOf(id) {
-        return this.#shards[((id.charCodeAt(0) % 39) * 16 + (id.charCodeAt(1) % 39)) & 255];
+    /**
+     * Builds a tree from one or more batches of records. The first batch's leaves become regions,
+     * which are then built one at a time, so that only one region is ever in memory twice.
+     */
+    static async load(batches, rates) {
+        let tree;
+        const waiting = new Map();
+        for await (const experts of batches) {
+            if (tree) tree.#packByNode(experts, waiting);
+            else tree = new ExpertTree(experts, rates);
+        }
+        for (const [node, packs] of waiting) {
+            waiting.delete(node);
+            tree.#regrow(node, node.leaf.experts, packs);
+        }
+        return tree;
     }
 
-    #fill(node, experts) {
-        if (experts.length <= MAX_LEAF_ROWS) {
-            node.leaf = new Leaf(experts, this.rates);
-            for (const expert of experts) expert.node = node;
+    #packByNode(experts, packsByNode) {
+        const groups = new Map();
+        for (const expert of experts) listIn(groups, this.#nodeFor(expert)).push(expert);
+        for (const [node, group] of groups)
+            listIn(packsByNode, node).push(new PackedExperts(group));
+    }
+
+    #fill(node, crowd) {
+        if (crowd.size <= MAX_LEAF_ROWS) {
+            node.leaf = new Leaf(crowd.unpack(), this.rates);
+            for (const key of node.leaf.experts.keys) this.#directory.add(key, node);
             return;
         }
-        const { axis, cut } = chooseCut(experts);
-        const [low, high] = divide(experts, { axis, cut });
+        const { axis, cut, low, high } = crowd.divide();
         Object.assign(node, { leaf: null, axis, cut, low: createNode(), high: createNode() });
         this.#fill(node.low, low);
         this.#fill(node.high, high);
+    }
+
+    /** `members` are already in the directory, and `arrivals` are not. */
+    #regrow(node, members, arrivals = []) {
+        for (const key of members.keys) this.#directory.remove(key, node);
+        this.#fill(node, Crowd.of([members, ...arrivals]));
     }
 
     #nodeFor(expert) {
@@ -80,32 +83,49 @@ export class ExpertTree {
         return node;
     }
 
-    find(id) {
-        return this.#shardOf(id).get(id);
+    /** The `{ node, row }` of an id, if it is listed. */
+    locate(id) {
+        for (const node of this.#directory.nodesOf(keyOf(id))) {
+            const row = node.leaf.experts.rowOf(id);
+            if (row >= 0) return { node, row };
+        }
+        return undefined;
     }
 
-    /** Takes `{ before, after }` records, either of which may be absent. */
+    find(id) {
+        const place = this.locate(id);
+        return place?.node.leaf.experts.at(place.row);
+    }
+
+    /** Takes `{ before, after }` records of different people. Either may be absent. */
     apply(changes) {
         const edited = new Map();
         const membersOf = (node) =>
-            edited.get(node) ?? edited.set(node, new Set(node.leaf.experts)).get(node);
+            edited.get(node) ?? edited.set(node, node.leaf.experts.all()).get(node);
         for (const { before, after } of changes) {
-            if (before) membersOf(before.node).delete(before);
+            if (before) {
+                const { node, row } = this.locate(before.id);
+                membersOf(node)[row] = null;
+                this.#directory.remove(keyOf(before.id), node);
+            }
             if (after) {
-                membersOf(this.#nodeFor(after)).add(after);
-                this.#shardOf(after.id).set(after.id, after);
-            } else {
-                this.#shardOf(before.id).delete(before.id);
+                const node = this.#nodeFor(after);
+                membersOf(node).push(after);
+                this.#directory.add(keyOf(after.id), node);
             }
         }
-        for (const [node, members] of edited) this.#fill(node, [...members]);
+        for (const [node, members] of edited) {
+            const experts = members.filter(Boolean);
+            if (experts.length > MAX_LEAF_ROWS) this.#regrow(node, new PackedExperts(experts));
+            else node.leaf = new Leaf(experts, this.rates);
+        }
     }
 
     /** Rebuilds every leaf aside, awaiting `pause()` after each, then swaps them all in at once. */
     async changeRates(rates, pause) {
         const rebuilt = new Map();
         for (const node of collectNodes(this.#root, WORLD, [])) {
-            rebuilt.set(node, new Leaf(node.leaf.experts, rates));
+            rebuilt.set(node, new Leaf(node.leaf.experts.all(), rates));
             await pause();
         }
         for (const [node, leaf] of rebuilt) node.leaf = leaf;

@@ -21,8 +21,9 @@ export class Group {
         this.south = Infinity;
         this.east = -Infinity;
         this.north = -Infinity;
-        /** One of its members, which is the pin if there is no other. */
-        this.expert = null;
+        /** Where one of its members is packed. That one is the pin if there is no other. */
+        this.experts = null;
+        this.expertRow = 0;
     }
 
     addPoint(lat, lng, x, y) {
@@ -43,7 +44,8 @@ export class Group {
         this.south = Math.min(this.south, other.south);
         this.east = Math.max(this.east, other.east);
         this.north = Math.max(this.north, other.north);
-        this.expert ??= other.expert;
+        this.experts = other.experts;
+        this.expertRow = other.expertRow;
     }
 }
 

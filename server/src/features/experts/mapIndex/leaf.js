@@ -8,7 +8,9 @@ import {
 } from '@expert-market/domain/filterRules';
 import { haversineKm } from '@expert-market/domain/geo';
 import { nameWords } from '../records.js';
+import { column } from './column.js';
 import { Group, gridX, gridY } from './grid.js';
+import { PackedExperts } from './packedExperts.js';
 import { addRow, createMasks } from './rowSets.js';
 import { WordIndex } from './wordIndex.js';
 
@@ -24,12 +26,6 @@ export const SLOT = {
     years: FIRST_YEARS,
     category: FIRST_YEARS + YEARS_STEPS.length,
 };
-
-function column(Type, experts, valueOf) {
-    const values = new Type(experts.length);
-    for (let row = 0; row < experts.length; row++) values[row] = valueOf(experts[row], row);
-    return values;
-}
 
 const lowestOf = (keys) => keys.reduce((lowest, key) => Math.min(lowest, key), Number.MAX_VALUE);
 
@@ -55,11 +51,11 @@ export class Leaf {
     constructor(unordered, rates) {
         const experts = byStartingPrice(unordered, rates);
         const ranges = experts.map((expert) => usdRange(expert, rates)).filter(Boolean);
-        this.experts = experts;
+        this.experts = new PackedExperts(experts);
         this.priceLow = column(Float64Array, ranges, (range) => range.low);
         this.priceHigh = column(Float64Array, ranges, (range) => range.high);
-        this.lat = column(Float64Array, experts, (expert) => expert.lat);
-        this.lng = column(Float64Array, experts, (expert) => expert.lng);
+        this.lat = this.experts.lat;
+        this.lng = this.experts.lng;
         this.y = column(Int32Array, this.lat, gridY);
         this.rating = column(Float64Array, experts, filteredRating);
         this.years = column(Uint8Array, experts, filteredYears);
@@ -70,18 +66,18 @@ export class Leaf {
             years: lowestOf(this.yearsKeys),
             price: lowestOf(this.priceLow),
         };
-        this.workWords = new WordIndex(experts.map((expert) => expert.workWords));
+        this.workWords = new WordIndex(this.experts.workWords);
         this.nameWords = new WordIndex(experts.map(nameWords));
-        this.#markRows();
-        this.#measure();
+        this.#markRows(experts);
+        this.#measure(experts);
     }
 
-    #markRows() {
+    #markRows(experts) {
         const keys = new Set();
-        for (const { categories } of this.experts) for (const key of categories) keys.add(key);
+        for (const { categories } of experts) for (const key of categories) keys.add(key);
         this.categorySlots = new Map([...keys].map((key, at) => [key, SLOT.category + at]));
         const masks = createMasks(SLOT.category + keys.size);
-        this.experts.forEach((expert, row) => {
+        experts.forEach((expert, row) => {
             if (expert.lat !== null) addRow(masks, row, SLOT.onMap);
             if (expert.isGlobal) addRow(masks, row, SLOT.global);
             if (expert.verified) addRow(masks, row, SLOT.verified);
@@ -93,9 +89,9 @@ export class Leaf {
     }
 
     /** Sums up the rows that are on the map, and draws a circle that holds them all. */
-    #measure() {
+    #measure(experts) {
         const whole = new Group(0, 0);
-        this.experts.forEach(({ lat, lng }, row) => {
+        experts.forEach(({ lat, lng }, row) => {
             if (lat !== null) whole.addPoint(lat, lng, gridX(lng), this.y[row]);
         });
         const { west, south, east, north } = whole;

@@ -62,8 +62,8 @@ export function markersOf(selection, bbox, zoom) {
     const answer = { total: 0, experts: [], clusters: [] };
     for (const group of window.groups) answer.total += group.count;
     for (const marker of markers) {
-        const { groups } = marker;
-        if (groups.length === 1 && groups[0].count === 1) answer.experts.push(groups[0].expert);
+        const { count, experts, expertRow } = marker.groups[0];
+        if (count === 1 && marker.groups.length === 1) answer.experts.push(experts.at(expertRow));
         else answer.clusters.push(toCluster(marker, window.level));
     }
     return answer;

@@ -24,14 +24,13 @@ class Shortlist {
         Object.assign(this, { size, afterKey, afterId, entries: [], worstKey: Infinity });
     }
 
-    offer(key, expert) {
+    offer(key, experts, row) {
         const { entries } = this;
-        if (!comesBefore(this.afterKey, this.afterId, key, expert.id)) return;
-        const at = entries.findLastIndex(
-            (entry) => !comesBefore(key, expert.id, entry.key, entry.expert.id),
-        );
+        const id = experts.idAt(row);
+        if (!comesBefore(this.afterKey, this.afterId, key, id)) return;
+        const at = entries.findLastIndex((entry) => !comesBefore(key, id, entry.key, entry.id));
         if (at + 1 === this.size) return;
-        entries.splice(at + 1, 0, { key, expert });
+        entries.splice(at + 1, 0, { key, id, experts, row });
         if (entries.length > this.size) entries.pop();
         if (entries.length === this.size) this.worstKey = entries.at(-1).key;
     }
@@ -56,10 +55,14 @@ export function rank(selection, { sort, from, after, size }) {
                 const row = lowestRow(word, bits);
                 const key = keyAt(leaf, row, from);
                 if (key <= shortlist.worstKey && key >= shortlist.afterKey) {
-                    shortlist.offer(key, leaf.experts[row]);
+                    shortlist.offer(key, leaf.experts, row);
                 }
             }
         }
     }
-    return { total, entries: shortlist.entries };
+    const entries = shortlist.entries.map(({ key, experts, row }) => ({
+        key,
+        expert: experts.at(row),
+    }));
+    return { total, entries };
 }

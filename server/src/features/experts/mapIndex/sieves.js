@@ -165,14 +165,15 @@ export function wordsSieve({ q }) {
 
 export function blockSieve(tree, blockedIds) {
     if (blockedIds.size === 0) return null;
-    const blockedByLeaf = new Map();
+    const blockedRows = new Map();
     for (const id of blockedIds) {
-        const expert = tree.find(id);
-        const leaf = expert?.node.leaf;
-        if (leaf) blockedByLeaf.set(leaf, [...(blockedByLeaf.get(leaf) ?? []), expert]);
+        const place = tree.locate(id);
+        if (!place) continue;
+        const { leaf } = place.node;
+        blockedRows.set(leaf, [...(blockedRows.get(leaf) ?? []), place.row]);
     }
     return (leaf, mask) => {
-        blockedByLeaf.get(leaf)?.forEach((expert) => dropRow(mask, leaf.experts.indexOf(expert)));
+        blockedRows.get(leaf)?.forEach((row) => dropRow(mask, row));
         return true;
     };
 }
