@@ -1,20 +1,25 @@
-// Module hooks that let Node load the app's network code as it is: imports with no extension,
-// ES modules in a package that does not say so, and a keychain held in memory.
-const APP = new URL('../../../mobile/', import.meta.url).href;
+// Module hooks that let Node load the app's stores and network code as they are: imports with no
+// extension, ES modules in a package that does not say so, and stand-ins for native modules.
+import { existsSync } from 'node:fs';
 
-const KEYCHAIN = `
-    const values = new Map();
-    export const getItemAsync = async (key) => values.get(key) ?? null;
-    export const setItemAsync = async (key, value) => values.set(key, value);
-    export const deleteItemAsync = async (key) => values.delete(key);`;
+const APP = new URL('../../../mobile/', import.meta.url).href;
+const NATIVE_MODULES = new URL('./nativeModules.js', import.meta.url).href;
 
 const isAppSource = (url = '') => url.startsWith(APP) && !url.includes('/node_modules/');
 
+function completed(specifier, parentURL) {
+    const isFile = existsSync(new URL(`${specifier}.js`, parentURL));
+    // The parent's query is passed on, so that each query loads an app of its own.
+    return `${specifier}${isFile ? '' : '/index'}.js${new URL(parentURL).search}`;
+}
+
 export async function resolve(specifier, context, next) {
-    if (specifier === 'expo-secure-store') {
-        return { url: `data:text/javascript,${encodeURIComponent(KEYCHAIN)}`, shortCircuit: true };
-    }
-    const lacksExtension = isAppSource(context.parentURL) && specifier.startsWith('.');
-    const found = await next(lacksExtension ? `${specifier}.js` : specifier, context);
+    const isFromApp = isAppSource(context.parentURL);
+    if (isFromApp && /^(expo-|@react-native)/.test(specifier)) return next(NATIVE_MODULES, context);
+    const isRelative = isFromApp && specifier.startsWith('.');
+    const found = await next(
+        isRelative ? completed(specifier, context.parentURL) : specifier,
+        context,
+    );
     return isAppSource(found.url) ? { ...found, format: 'module' } : found;
 }

@@ -89,11 +89,13 @@ export const assertRefused = (call, code, fields) =>
 
 /** Retries `check` until it stops throwing, for what arrives by socket or from another process. */
 export async function eventually(check, deadline = Date.now() + 20_000) {
+    // By a timer, since a test may have stopped the clock.
+    const patience = AbortSignal.timeout(Math.max(0, deadline - Date.now()));
     for (;;) {
         try {
             return await check();
         } catch (error) {
-            if (Date.now() > deadline) throw error;
+            if (patience.aborted) throw error;
             await sleep(15);
         }
     }

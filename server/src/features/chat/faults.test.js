@@ -1,11 +1,11 @@
 // The app's own outbox, socket and sign-in code against a server process. FAULT_SEED picks the faults.
 import assert from 'node:assert/strict';
-import { register } from 'node:module';
 import { test } from 'node:test';
 import { setImmediate as yieldTurn } from 'node:timers/promises';
 import { PASSWORD, eventually, signUpAt } from '../../testing/client.js';
 import { createDataStore } from '../../testing/dataStore.js';
 import { readAllPages } from '../../testing/listings.js';
+import { loadApp } from '../../testing/phoneApp.js';
 import { spawnServer } from '../../testing/serverProcess.js';
 import { createRandom } from '../samples/index.js';
 
@@ -13,14 +13,6 @@ const MESSAGES = 1000;
 const BURST = 50;
 const KILLS = 3;
 const PATIENCE_MS = 120_000;
-
-async function loadApp(address) {
-    process.env.EXPO_PUBLIC_API_URL = address;
-    register('../../testing/appModuleHooks.js', import.meta.url);
-    const paths = ['api/auth', 'api/chat', 'api/socket', 'stores/chat/createOutbox'];
-    const load = (path) => import(`../../../../mobile/${path}.js`);
-    return Object.assign({}, ...(await Promise.all(paths.map(load))));
-}
 
 function createStorage() {
     const values = new Map();
