@@ -75,6 +75,8 @@ export async function buildApp(config) {
     app.setErrorHandler(replyWithFailure);
     app.addHook('onListen', async () => ctx.scheduler.start());
     app.addHook('preClose', async () => {
+        // Otherwise a connection whose request is still open is kept alive, and holds up the stop.
+        app.server.keepAliveTimeout = 1;
         ctx.realtime.io.engine.close();
     });
     app.addHook('onClose', ctx.close);

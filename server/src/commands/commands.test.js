@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
+import http from 'node:http';
 import path from 'node:path';
 import { test } from 'node:test';
 import { NAIROBI, eventually, startServer } from '../testing/server.js';
-import { operate } from '../testing/serverProcess.js';
+import { operate, spawnServer } from '../testing/serverProcess.js';
 
 const { env, address, visitor, signUp } = await startServer();
 
@@ -126,4 +128,20 @@ test('a bad rates file changes nothing, and its fault is named', async () => {
         await assertExplains(operate(env, 'rates', 'import', await fileOf(contents)), message);
     }
     assert.deepEqual((await visitor.get('/catalog')).rates, rates);
+});
+
+test('serve answers a request that is open when it is told to stop, then exits cleanly', async () => {
+    const server = await spawnServer(env);
+    const request = http.request(`${server.address}/api/auth/login`, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json', expect: '100-continue' },
+        agent: new http.Agent({ keepAlive: true }),
+    });
+    await once(request, 'continue');
+    const stopping = server.stop();
+    await eventually(() => assert.rejects(fetch(`${server.address}/api/health`)));
+    request.end('{}');
+    const [response] = await once(request, 'response');
+    assert.equal(response.resume().statusCode, 400);
+    assert.equal(await stopping, 0);
 });
