@@ -15,7 +15,7 @@ const rateOf = (code) => [code, Number(usd[code.toLowerCase()].toPrecision(6))];
 await writeFile(
     new URL('../../server/src/features/catalog/currencies.json', import.meta.url),
     `${JSON.stringify({
-        credit: 'Rates: @fawazahmed0/currency-api. Countries: country-to-currency (MIT).',
+        credit: 'Rates: @fawazahmed0/currency-api (CC0 1.0). Countries: country-to-currency (MIT).',
         rates: { date, perUsd: Object.fromEntries(codes.map(rateOf)) },
         byCountry: Object.fromEntries(priced),
     })}\n`,
