@@ -4,6 +4,7 @@ const permissionTexts = require('./locales/permissions.json');
 const IDENTIFIER = process.env.APP_IDENTIFIER || 'org.expertmarket.app';
 const BUILD_NUMBER = process.env.APP_BUILD_NUMBER || '1';
 const mapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const sentryDsn = process.env.APP_SENTRY_DSN || undefined;
 
 const inEachLanguage = Object.entries(permissionTexts).map(([language, ios]) => [
     language,
@@ -62,5 +63,5 @@ module.exports = {
         ...sourceMapUpload,
     ],
     experiments: { reactCompiler: true },
-    extra: { hasAndroidMapsKey: Boolean(mapsKey) },
+    extra: { hasAndroidMapsKey: Boolean(mapsKey), sentryDsn },
 };

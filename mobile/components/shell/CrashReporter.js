@@ -6,8 +6,6 @@ import { useSession } from '../../stores/session';
 export function CrashReporter() {
     const { sentryDsn } = useCatalog();
     const userId = useSession(({ user }) => user?.id);
-    useEffect(() => {
-        if (sentryDsn) watchForCrashes(sentryDsn, userId);
-    }, [sentryDsn, userId]);
+    useEffect(() => watchForCrashes(sentryDsn, userId), [sentryDsn, userId]);
     return null;
 }

@@ -1,8 +1,12 @@
+import { BUILT_IN_DSN, loadSentry } from './build';
+
 let reporter = null;
 
-/** Sentry is fetched and started only here, so without a DSN none of it runs. */
-export function watchForCrashes(dsn, userId) {
-    reporter ??= import('./sentry').then(
+/** The build's DSN, or else the server's. Sentry is loaded only here, so with neither none of it runs. */
+export function watchForCrashes(serverDsn, userId) {
+    const dsn = BUILT_IN_DSN ?? serverDsn;
+    if (!dsn) return;
+    reporter ??= loadSentry().then(
         ({ startSentry }) => startSentry({ dsn }),
         () => (reporter = null),
     );
@@ -10,3 +14,6 @@ export function watchForCrashes(dsn, userId) {
 }
 
 export const reportCrash = (error) => reporter?.then((sentry) => sentry?.report(error));
+
+// A crash may come before the first screen, or before the server has ever answered.
+watchForCrashes();
