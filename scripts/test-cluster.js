@@ -6,7 +6,7 @@ import path from 'node:path';
 import { installDependencies } from './lib/install.js';
 import { ROOT, stopWith } from './lib/run.js';
 
-const CLUSTER_TESTS = ['sharing', 'outages', 'traffic'];
+const CLUSTER_TESTS = ['outages', 'traffic', 'sharing', 'relay'];
 const PARTS = { api: [], cluster: CLUSTER_TESTS.map((name) => `src/cluster/${name}.check.js`) };
 
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(PARTS);

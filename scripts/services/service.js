@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { rmSync } from 'node:fs';
+import { mkdtemp } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -22,7 +23,7 @@ export async function freePorts(count) {
 export const scratchFolder = (name) => mkdtemp(path.join(tmpdir(), `expert-market-${name}-`));
 
 /**
- * Runs a server until `stop()`, which also deletes its `folder`, or until this process ends.
+ * Runs a server until `stop()` or the end of this process, and then deletes its `folder`.
  * `probe` throws while it is not ready. `restart` keeps its port and its data, and stays down
  * until its `meanwhile()` is done.
  */
@@ -49,14 +50,19 @@ export async function startService({ program, args, options, folder, stopSignal,
         await exited;
     }
 
-    process.on('exit', kill);
+    function discard() {
+        kill();
+        rmSync(folder, { recursive: true, force: true, maxRetries: 5 });
+    }
+
+    process.on('exit', discard);
     await start();
     return {
         restart: ({ signal, meanwhile } = {}) => halt(signal).then(meanwhile).then(start),
         async stop() {
             await halt();
-            process.off('exit', kill);
-            await rm(folder, { recursive: true, force: true });
+            process.off('exit', discard);
+            discard();
         },
     };
 }

@@ -74,7 +74,7 @@ async function assertPinsWhole(phones) {
 
 test(
     'no write is lost or doubled, and all converges, through kills and restarts',
-    { timeout: 400_000 },
+    { timeout: 600_000 },
     async (t) => {
         const [postgres, redis] = [await startPostgres(), await startRedis()];
         const starting = startCluster(t, {

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { test } from 'node:test';
 import { createClient, signUpAt } from '../testing/client.js';
 import { createDataStore } from '../testing/dataStore.js';
-import { assertRefused, startServer } from '../testing/server.js';
+import { assertRefused, eventually, startServer } from '../testing/server.js';
 import { spawnServer } from '../testing/serverProcess.js';
 import { readConfig } from './config.js';
 import { createOnce, markChanged, transaction } from './transaction.js';
@@ -50,6 +50,29 @@ test('a socket is dropped when its token expires', async () => {
     const brief = await startServer({ ACCESS_TOKEN_SECONDS: '3' });
     const socket = await (await brief.signUp()).connect();
     assert.equal((await once(socket, 'disconnect'))[0], 'io server disconnect');
+});
+
+test('a sign-out in the middle of a handshake still ends that socket', async (t) => {
+    const { ctx, signUp } = server;
+    const person = await signUp();
+    const { find } = ctx.viewers;
+    const finding = t.mock.method(ctx.viewers, 'find', async (claims) => {
+        finding.mock.restore();
+        const viewer = await find(claims);
+        await person.post('/auth/logout', { refreshToken: person.refreshToken });
+        return viewer;
+    });
+    const socket = await person.connect();
+    await eventually(() => assert.ok(socket.disconnected));
+});
+
+test('when events may be lost, the link under every socket is closed', async () => {
+    const person = await server.signUp();
+    const sockets = await Promise.all(Array.from({ length: 50 }, person.connect));
+    const endings = sockets.map(async (socket) => (await once(socket, 'disconnect'))[0]);
+    server.ctx.realtime.reportGap();
+    // Socket.IO reconnects by itself after this reason, and not after "io server disconnect".
+    assert.deepEqual(new Set(await Promise.all(endings)), new Set(['transport close']));
 });
 
 test('malformed, oversize and unknown requests get a code', async () => {

@@ -4,7 +4,7 @@ import Redis from 'ioredis';
 import { startWatchdog } from './watchdog.js';
 
 /** Another server is taken for dead once it has been silent for this many of our own beats. */
-const DEAD_AFTER_BEATS = 8;
+export const DEAD_AFTER_BEATS = 8;
 
 // While Redis is away a command fails at once. None waits in a queue or is sent twice.
 const FAIL_FAST = {
@@ -33,6 +33,7 @@ export async function openRelay({ config, log, secrets }) {
     const self = randomUUID();
     const silenceByPeer = new Map();
     let hasUnsentNews = false;
+    let wasCutOff = false;
     let isUp = true;
 
     const publish = (...parts) => redis.publish(namespace, JSON.stringify([self, ...parts]));
@@ -52,7 +53,9 @@ export async function openRelay({ config, log, secrets }) {
     function hearOwnBeat() {
         watchdog.heard();
         if (!isUp) log.warn('Redis is back');
+        if (wasCutOff) news.emit('gap');
         isUp = true;
+        wasCutOff = false;
         for (const [peer, silence] of silenceByPeer) {
             silenceByPeer.set(peer, silence + 1);
             if (silence < DEAD_AFTER_BEATS) continue;
@@ -64,16 +67,13 @@ export async function openRelay({ config, log, secrets }) {
 
     function hearPeer(peer, kind, details) {
         // Answers a newcomer, which can miss only the servers that it has heard of.
-        if (!silenceByPeer.has(peer)) beat();
+        if (!silenceByPeer.has(peer)) send('hello');
         silenceByPeer.set(peer, 0);
         if (kind === 'leaving') silenceByPeer.delete(peer);
         news.emit(kind, ...details);
     }
 
-    async function subscribe() {
-        await subscriber.subscribe(namespace);
-        news.emit('gap');
-    }
+    const subscribe = () => subscriber.subscribe(namespace);
 
     const watchdog = startWatchdog({
         probe: beat,
@@ -91,7 +91,10 @@ export async function openRelay({ config, log, secrets }) {
 
     // A server starts without Redis too, and keeps trying.
     await Promise.all([redis.connect(), subscriber.connect().then(subscribe)]).catch(markDown);
-    subscriber.on('ready', () => subscribe().catch(markDown));
+    subscriber.on('ready', () => {
+        wasCutOff = true;
+        subscribe().catch(markDown);
+    });
     beat();
 
     return {
