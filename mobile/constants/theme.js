@@ -80,7 +80,7 @@ const face = (fontFamily, fontSize, lineHeight, color) => ({
 });
 
 export const type = {
-    display: face(fonts.bold, 36, 44, colors.heading),
+    display: face(fonts.bold, 30, 38, colors.heading),
     title: face(fonts.bold, 20, 28, colors.heading),
     heading: face(fonts.bold, 16, 24, colors.heading),
     label: face(fonts.bold, 14, 20, colors.heading),

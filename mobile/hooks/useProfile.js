@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { fetchProfile, fetchReviews } from '../api/profiles';
+import { fetchProfile, fetchReviews, fetchVerificationRequests } from '../api/profiles';
 import { refreshQueries } from '../stores/queryClient';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -13,6 +13,15 @@ export function useProfile(id) {
 
 export const useReviews = (id) =>
     usePagedQuery(['profiles', id, 'reviews'], (page) => fetchReviews(id, page));
+
+/** One's own requests, newest first. */
+export function useVerificationRequests() {
+    const { data, error, refetch } = useQuery({
+        queryKey: ['verification'],
+        queryFn: fetchVerificationRequests,
+    });
+    return { data, error, refetch };
+}
 
 export const refreshProfile = (id) => refreshQueries(['profiles', id]);
 

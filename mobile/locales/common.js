@@ -31,6 +31,8 @@ export default {
             offline: 'You are offline',
             failed: 'That did not load',
             gone: 'No longer available',
+            saving: 'Saving',
+            notFound: 'Page not found',
         },
         form: {
             leaveTitle: 'Discard your changes?',
@@ -126,6 +128,8 @@ export default {
             offline: 'Vous êtes hors ligne',
             failed: 'Le chargement a échoué',
             gone: 'Plus disponible',
+            saving: 'Enregistrement',
+            notFound: 'Page introuvable',
         },
         form: {
             leaveTitle: 'Abandonner vos modifications ?',
@@ -221,6 +225,8 @@ export default {
             offline: 'Huna mtandao',
             failed: 'Imeshindwa kupakia',
             gone: 'Haipatikani tena',
+            saving: 'Inahifadhi',
+            notFound: 'Ukurasa haupatikani',
         },
         form: {
             leaveTitle: 'Uache mabadiliko yako?',

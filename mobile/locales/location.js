@@ -9,7 +9,6 @@ export default {
             gpsFound: 'Position found by GPS',
             changeLocation: 'Change location',
             finish: 'Open the map',
-            signOut: 'Sign out',
         },
         location: {
             title: 'Your location',
@@ -52,7 +51,6 @@ export default {
             gpsFound: 'Position trouvée par GPS',
             changeLocation: 'Changer de lieu',
             finish: 'Ouvrir la carte',
-            signOut: 'Se déconnecter',
         },
         location: {
             title: 'Votre position',
@@ -99,7 +97,6 @@ export default {
             gpsFound: 'Mahali pamepatikana kwa GPS',
             changeLocation: 'Badilisha mahali',
             finish: 'Fungua ramani',
-            signOut: 'Toka',
         },
         location: {
             title: 'Mahali ulipo',

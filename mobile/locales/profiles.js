@@ -34,6 +34,16 @@ export default {
             stars_other: '{{count}} stars',
             delete: 'Delete review',
             deleteTitle: 'Delete your review?',
+            mine: 'My review',
+            public: 'Everyone can read it, with your name.',
+            meanings: {
+                0: 'Tap a star',
+                1: 'Bad',
+                2: 'Disappointing',
+                3: 'Fair',
+                4: 'Good',
+                5: 'Excellent',
+            },
         },
         me: {
             title: 'My profile',
@@ -70,7 +80,7 @@ export default {
             priceMin: 'Lowest price',
             priceMax: 'Highest price',
             addService: 'Add a service',
-            serviceName: 'Service',
+            serviceName: 'Name',
             priceIn: 'Price in {{currency}}',
             priceUnit: 'Charged',
             addCredential: 'Add a credential',
@@ -81,6 +91,18 @@ export default {
             loseBadgeTitle: 'This removes your badge',
             loseBadgeMessage:
                 'After a change of name or credentials you must request verification again.',
+            add: 'Add',
+            whatClientsSee: 'What clients see',
+            onBoards: 'On the boards',
+            serviceNumber: 'Service {{number}}',
+            serviceDetails: 'What it includes (optional)',
+            credentialNumber: 'Credential {{number}}',
+            why: {
+                services: 'Say what you do and what it costs.',
+                portfolio: 'Show clients work that you have finished.',
+                credentials:
+                    'List your qualifications and licences before you request verification.',
+            },
         },
         verification: {
             title: 'Request verification',
@@ -90,6 +112,12 @@ export default {
             next: 'A moderator will check your document. The answer comes to Activity.',
             keep: 'The badge stays until you change your name or credentials.',
             rejected: 'Your last request was refused: {{reason}}',
+            name: 'Verification',
+            sent: 'Request sent',
+            states: {
+                pending: 'Under review',
+                rejected: 'Your last request was refused',
+            },
         },
         errors: {
             OWN_PROFILE: 'You cannot review yourself.',
@@ -133,6 +161,16 @@ export default {
             stars_other: '{{count}} étoiles',
             delete: 'Supprimer l’avis',
             deleteTitle: 'Supprimer votre avis ?',
+            mine: 'Mon avis',
+            public: 'Tout le monde pourra le lire, avec votre nom.',
+            meanings: {
+                0: 'Touchez une étoile',
+                1: 'Mauvais',
+                2: 'Décevant',
+                3: 'Correct',
+                4: 'Bien',
+                5: 'Excellent',
+            },
         },
         me: {
             title: 'Mon profil',
@@ -169,7 +207,7 @@ export default {
             priceMin: 'Prix minimum',
             priceMax: 'Prix maximum',
             addService: 'Ajouter un service',
-            serviceName: 'Service',
+            serviceName: 'Nom',
             priceIn: 'Prix en {{currency}}',
             priceUnit: 'Tarification',
             addCredential: 'Ajouter un diplôme',
@@ -180,6 +218,18 @@ export default {
             loseBadgeTitle: 'Cela retire votre badge',
             loseBadgeMessage:
                 'Après un changement de nom ou de diplômes, il faut redemander la vérification.',
+            add: 'Ajouter',
+            whatClientsSee: 'Ce que voient les clients',
+            onBoards: 'Dans les annonces',
+            serviceNumber: 'Service {{number}}',
+            serviceDetails: 'Ce qui est inclus (facultatif)',
+            credentialNumber: 'Diplôme {{number}}',
+            why: {
+                services: 'Dites ce que vous faites, et à quel prix.',
+                portfolio: 'Montrez aux clients des travaux terminés.',
+                credentials:
+                    'Indiquez vos diplômes et agréments avant de demander la vérification.',
+            },
         },
         verification: {
             title: 'Demander la vérification',
@@ -189,6 +239,12 @@ export default {
             next: 'Un modérateur examinera votre document. La réponse arrivera dans Activité.',
             keep: 'Le badge reste tant que votre nom et vos diplômes ne changent pas.',
             rejected: 'Votre dernière demande a été refusée : {{reason}}',
+            name: 'Vérification',
+            sent: 'Demande envoyée',
+            states: {
+                pending: 'En cours d’examen',
+                rejected: 'Votre dernière demande a été refusée',
+            },
         },
         errors: {
             OWN_PROFILE: 'Vous ne pouvez pas vous noter.',
@@ -220,7 +276,7 @@ export default {
             units: {
                 hour: 'Kwa saa',
                 day: 'Kwa siku',
-                fixed: 'Bei maalum',
+                fixed: 'Bei isiyobadilika',
                 negotiable: 'Maelewano',
             },
         },
@@ -232,6 +288,16 @@ export default {
             stars_other: 'Nyota {{count}}',
             delete: 'Futa tathmini',
             deleteTitle: 'Ufute tathmini yako?',
+            mine: 'Tathmini yangu',
+            public: 'Kila mtu ataweza kuisoma, pamoja na jina lako.',
+            meanings: {
+                0: 'Gusa nyota',
+                1: 'Mbaya',
+                2: 'Hairidhishi',
+                3: 'Wastani',
+                4: 'Nzuri',
+                5: 'Bora sana',
+            },
         },
         me: {
             title: 'Wasifu wangu',
@@ -267,7 +333,7 @@ export default {
             priceMin: 'Bei ya chini',
             priceMax: 'Bei ya juu',
             addService: 'Ongeza huduma',
-            serviceName: 'Huduma',
+            serviceName: 'Jina',
             priceIn: 'Bei kwa {{currency}}',
             priceUnit: 'Malipo',
             addCredential: 'Ongeza cheti',
@@ -277,6 +343,17 @@ export default {
             caption: 'Maelezo ya picha ya {{number}}',
             loseBadgeTitle: 'Hii itaondoa beji yako',
             loseBadgeMessage: 'Ukibadilisha jina au vyeti, itabidi uombe uthibitisho tena.',
+            add: 'Ongeza',
+            whatClientsSee: 'Wanachoona wateja',
+            onBoards: 'Kwenye mbao',
+            serviceNumber: 'Huduma ya {{number}}',
+            serviceDetails: 'Inachojumuisha (si lazima)',
+            credentialNumber: 'Cheti cha {{number}}',
+            why: {
+                services: 'Eleza unachofanya na gharama yake.',
+                portfolio: 'Waonyeshe wateja kazi ulizokamilisha.',
+                credentials: 'Orodhesha vyeti na leseni zako kabla ya kuomba uthibitisho.',
+            },
         },
         verification: {
             title: 'Omba uthibitisho',
@@ -286,6 +363,12 @@ export default {
             next: 'Msimamizi atakagua hati yako. Jibu litafika kwenye Arifa.',
             keep: 'Beji itabaki hadi ubadilishe jina au vyeti.',
             rejected: 'Ombi lako la mwisho lilikataliwa: {{reason}}',
+            name: 'Uthibitisho',
+            sent: 'Ombi limetumwa',
+            states: {
+                pending: 'Linakaguliwa',
+                rejected: 'Ombi lako la mwisho lilikataliwa',
+            },
         },
         errors: {
             OWN_PROFILE: 'Huwezi kujitathmini.',

@@ -74,6 +74,9 @@ export default {
                 'Your profile, pin, listings, reviews and Statuses go at once. Your messages and files are erased within 30 days. This cannot be undone.',
             deleteForGood: 'Delete for good',
             deleted: 'Your account is deleted.',
+            signedInAs: 'Signed in as {{email}}',
+            version: 'Expert Market {{version}}',
+            deleting: 'Deleting…',
         },
         passwords: {
             change: 'Change password',
@@ -109,7 +112,6 @@ export default {
                 resolved: 'Nothing has been decided yet',
             },
             checkAgain: 'Check again',
-            viewProfile: 'View profile',
             viewDocument: 'View document',
             openFile: 'Open the file',
             photo: 'Reported photo',
@@ -231,6 +233,9 @@ export default {
                 'Votre profil, votre repère, vos annonces, avis et statuts disparaissent aussitôt. Vos messages et fichiers sont effacés sous 30 jours. C’est définitif.',
             deleteForGood: 'Supprimer définitivement',
             deleted: 'Votre compte est supprimé.',
+            signedInAs: 'Compte de {{email}}',
+            version: 'Expert Market {{version}}',
+            deleting: 'Suppression…',
         },
         passwords: {
             change: 'Changer le mot de passe',
@@ -266,7 +271,6 @@ export default {
                 resolved: 'Rien n’a encore été traité',
             },
             checkAgain: 'Actualiser',
-            viewProfile: 'Voir le profil',
             viewDocument: 'Voir le document',
             openFile: 'Ouvrir le fichier',
             photo: 'Photo signalée',
@@ -367,7 +371,7 @@ export default {
             },
             alerts: 'Arifa',
             alertsHint:
-                'Arifa hufika tu programu ikiwa wazi. Unazokosa zinakusubiri kwenye Shughuli.',
+                'Arifa hufika tu programu ikiwa wazi. Unazokosa zinakusubiri kwenye kichupo cha Arifa.',
             account: 'Akaunti',
             blocked: 'Watu waliozuiwa',
             links: {
@@ -386,6 +390,9 @@ export default {
                 'Wasifu, alama ya ramani, matangazo, tathmini na Hali zako zitaondoka mara moja. Jumbe na faili zako zitafutwa ndani ya siku 30. Huwezi kubatilisha.',
             deleteForGood: 'Futa kabisa',
             deleted: 'Akaunti yako imefutwa.',
+            signedInAs: 'Umeingia kama {{email}}',
+            version: 'Expert Market {{version}}',
+            deleting: 'Inafuta…',
         },
         passwords: {
             change: 'Badilisha nenosiri',
@@ -421,7 +428,6 @@ export default {
                 resolved: 'Bado hakuna kilichoamuliwa',
             },
             checkAgain: 'Angalia tena',
-            viewProfile: 'Tazama wasifu',
             viewDocument: 'Tazama hati',
             openFile: 'Fungua faili',
             photo: 'Picha iliyoripotiwa',

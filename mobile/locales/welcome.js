@@ -9,8 +9,8 @@ export default {
             passwordHint: 'At least 8 characters',
             signIn: 'Sign in',
             register: 'Create account',
-            toRegister: 'New here? Create an account',
-            toSignIn: 'I already have an account',
+            toRegister: 'Sign up',
+            toSignIn: 'Sign in',
         },
         errors: {
             EMAIL_TAKEN: 'That email already has an account. Sign in instead.',
@@ -28,8 +28,8 @@ export default {
             passwordHint: '8 caractères au minimum',
             signIn: 'Se connecter',
             register: 'Créer un compte',
-            toRegister: 'Nouveau ? Créez un compte',
-            toSignIn: 'J’ai déjà un compte',
+            toRegister: 'Inscription',
+            toSignIn: 'Connexion',
         },
         errors: {
             EMAIL_TAKEN: 'Cet e-mail a déjà un compte. Connectez-vous.',
@@ -47,8 +47,8 @@ export default {
             passwordHint: 'Angalau herufi 8',
             signIn: 'Ingia',
             register: 'Fungua akaunti',
-            toRegister: 'Ni mgeni? Fungua akaunti',
-            toSignIn: 'Tayari nina akaunti',
+            toRegister: 'Jisajili',
+            toSignIn: 'Ingia',
         },
         errors: {
             EMAIL_TAKEN: 'Barua pepe hiyo tayari ina akaunti. Ingia badala yake.',

@@ -35,7 +35,7 @@ export function PlaceField({ form, name = 'placeId', label, placeName }) {
                 <Icon name="chevron-down" size={18} color="muted" />
             </Touchable>
             {isOpen && (
-                <Sheet title={label} onClose={() => setOpen(false)}>
+                <Sheet isTall title={label} onClose={() => setOpen(false)}>
                     <PlaceSearch autoFocus onPick={pick} />
                 </Sheet>
             )}

@@ -1,22 +1,16 @@
 import { MAX_PLACE_QUERY_LENGTH } from '@expert-market/domain/location';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
-import { colors } from '../../constants/theme';
+import { View } from 'react-native';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { describeError } from '../../utils/describeError';
-import { Button, Labelled, Notice, Row, SearchInput, Text } from '../ui';
+import { Button, Labelled, Notice, SearchInput, Text, Working } from '../ui';
 import { PlaceRow } from './PlaceRow';
+import { styles } from './styles/PlaceSearch.styles';
 import { MIN_SEARCH_LENGTH, usePlaces } from './usePlaces';
 
 export function Searching() {
-    const { t } = useTranslation();
-    return (
-        <Row role="status">
-            <ActivityIndicator aria-hidden color={colors.primary} />
-            <Text variant="caption">{t('location.searching')}</Text>
-        </Row>
-    );
+    return <Working label={useTranslation().t('location.searching')} />;
 }
 
 function Outcome({ search: { status, places, error, retry }, onPick, disabled }) {
@@ -46,8 +40,11 @@ function Outcome({ search: { status, places, error, retry }, onPick, disabled })
     ));
 }
 
-/** Finds a city or region. The keyboard's search key takes the best match, once it is known. */
-export function PlaceSearch({ onPick, disabled, autoFocus }) {
+/**
+ * Finds a city or region. The keyboard's search key takes the best match, once it is known.
+ * `children` show under the box until something is typed.
+ */
+export function PlaceSearch({ onPick, disabled, autoFocus, children }) {
     const { t } = useTranslation();
     const [typed, setTyped] = useState('');
     const [submission, setSubmission] = useState(null);
@@ -75,7 +72,11 @@ export function PlaceSearch({ onPick, disabled, autoFocus }) {
                 onChangeText={type}
                 onSubmitEditing={() => setSubmission({})}
             />
-            <Outcome search={search} disabled={disabled} onPick={onPick} />
+            {typed ? (
+                <Outcome search={search} disabled={disabled} onPick={onPick} />
+            ) : (
+                <View style={styles.untyped}>{children}</View>
+            )}
         </Labelled>
     );
 }

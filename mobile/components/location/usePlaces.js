@@ -24,8 +24,8 @@ export function usePlaces(typed) {
     function statusOf() {
         if (words.length < MIN_SEARCH_LENGTH) return 'short';
         if (q === words && data) return 'done';
-        if (q === words && error) return 'failed';
-        return isOffline ? 'offline' : 'loading';
+        if (isOffline) return 'offline';
+        return q === words && error ? 'failed' : 'loading';
     }
     const status = statusOf();
     return { status, places: status === 'done' ? data.items : [], error, retry: () => refetch() };

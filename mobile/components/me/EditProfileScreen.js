@@ -1,9 +1,8 @@
-import { accountChanges } from '@expert-market/domain/accounts';
 import { MAX_TITLES, profileChanges } from '@expert-market/domain/profiles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { changeAccount, changeProfile } from '../../api/account';
+import { changeProfile } from '../../api/account';
 import { useUser } from '../../stores/session';
 import {
     AmountField,
@@ -26,13 +25,8 @@ const schemaFor = (profile) =>
             titles: titles.filter((title) => title.trim()),
             ...(categories.length + profile.categories.length > 0 && { categories }),
         }),
-        profileChanges.safeExtend(accountChanges.shape),
+        profileChanges,
     );
-
-async function save({ displayName, photoId, ...changes }) {
-    await changeProfile(changes);
-    await changeAccount({ displayName, photoId });
-}
 
 function TitlesField({ form }) {
     const { t } = useTranslation();
@@ -67,7 +61,6 @@ function ProfileForm({ profile }) {
     const { localCurrency } = useUser();
     const { displayName, titles, bio, categories, yearsExperience, priceMin, priceMax } = profile;
     const [photoUrl, setPhotoUrl] = useState(profile.photoUrl);
-    const [isUploading, setUploading] = useState(false);
     const form = useProfileForm({
         profile,
         schema: schemaFor(profile),
@@ -81,8 +74,8 @@ function ProfileForm({ profile }) {
             priceMax,
             currency: profile.currency ?? localCurrency,
         },
-        costsBadge: (values) => values.displayName.trim() !== displayName,
-        save,
+        costsBadge: (values) => values.displayName !== displayName,
+        save: (changes) => changeProfile(changes),
     });
     const photoId = useField(form, 'photoId');
 
@@ -92,12 +85,12 @@ function ProfileForm({ profile }) {
     }
 
     return (
-        <FormScreen title={t('me.edit')} form={{ ...form, isSaving: form.isSaving || isUploading }}>
+        <FormScreen title={t('me.edit')} form={form}>
             <AvatarPicker
                 name={displayName}
                 photoUrl={photoUrl}
                 onChange={changePhoto}
-                onBusyChange={setUploading}
+                onBusyChange={form.setUploading}
             />
             <TextField form={form} name="displayName" label={t('me.name')} autoComplete="name" />
             <TitlesField form={form} />

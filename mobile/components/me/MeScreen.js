@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../../hooks/useProfile';
+import { useProfile, useVerificationRequests } from '../../hooks/useProfile';
 import { useUser } from '../../stores/session';
 import { SECTION_ICONS } from '../profile/sectionIcons';
 import {
@@ -9,6 +9,7 @@ import {
     Content,
     Fill,
     Icon,
+    IconButton,
     Menu,
     MenuRow,
     Row,
@@ -49,12 +50,36 @@ function Checklist({ user: { id, photoUrl, profile } }) {
     );
 }
 
+function VerificationRow({ isVerified }) {
+    const { t } = useTranslation();
+    const state = useVerificationRequests().data?.items[0]?.state;
+    const isUnsettled = !isVerified && (state === 'pending' || state === 'rejected');
+    return (
+        <LinkRow
+            icon="shield-checkmark"
+            label={isVerified ? t('person.verified') : t('verification.title')}
+            hint={isUnsettled ? t(`verification.states.${state}`) : undefined}
+            to="/profile/verification"
+        />
+    );
+}
+
 export function MeScreen() {
     const { t } = useTranslation();
     const user = useUser();
     const { profile } = user;
     return (
-        <TabScreen title={t('me.title')}>
+        <TabScreen
+            title={t('me.title')}
+            actions={
+                <IconButton
+                    icon="settings"
+                    variant="onDark"
+                    label={t('settings.title')}
+                    onPress={() => router.push('/settings')}
+                />
+            }
+        >
             <Content>
                 <Card label={t('me.view')} onPress={() => router.push(`/profiles/${user.id}`)}>
                     <Row gap="md">
@@ -71,39 +96,38 @@ export function MeScreen() {
                         <Icon name="chevron-forward" size={18} color="muted" />
                     </Row>
                 </Card>
+                {user.isModerator && (
+                    <Menu>
+                        <LinkRow icon="flag" label={t('moderation.title')} to="/moderation" />
+                    </Menu>
+                )}
                 <Visibility />
                 {(profile.expertMode || profile.globalVisible) && <Checklist user={user} />}
-                <Menu>
-                    <LinkRow icon="create" label={t('me.edit')} to="/profile/edit" />
-                    {['services', 'portfolio', 'credentials'].map((section) => (
+                <Section title={t('me.whatClientsSee')}>
+                    <Menu>
+                        <LinkRow icon="create" label={t('me.edit')} to="/profile/edit" />
+                        {['services', 'portfolio', 'credentials'].map((section) => (
+                            <LinkRow
+                                key={section}
+                                icon={SECTION_ICONS[section]}
+                                label={t(`profile.sections.${section}`)}
+                                to={`/profile/${section}`}
+                            />
+                        ))}
+                        <VerificationRow isVerified={profile.verified} />
+                    </Menu>
+                </Section>
+                <Section title={t('me.onBoards')}>
+                    <Menu>
+                        <LinkRow icon="briefcase" label={t('jobs.mine')} to="/jobs/mine" />
                         <LinkRow
-                            key={section}
-                            icon={SECTION_ICONS[section]}
-                            label={t(`profile.sections.${section}`)}
-                            to={`/profile/${section}`}
+                            icon="document-text"
+                            label={t('applications.mine')}
+                            to="/applications"
                         />
-                    ))}
-                    <LinkRow
-                        icon="shield-checkmark"
-                        label={profile.verified ? t('person.verified') : t('verification.title')}
-                        to="/profile/verification"
-                    />
-                </Menu>
-                <Menu>
-                    <LinkRow icon="briefcase" label={t('jobs.mine')} to="/jobs/mine" />
-                    <LinkRow
-                        icon="document-text"
-                        label={t('applications.mine')}
-                        to="/applications"
-                    />
-                    <LinkRow icon="pricetags" label={t('showcase.mine')} to="/showcase/mine" />
-                </Menu>
-                <Menu>
-                    {user.isModerator && (
-                        <LinkRow icon="flag" label={t('moderation.title')} to="/moderation" />
-                    )}
-                    <LinkRow icon="settings" label={t('settings.title')} to="/settings" />
-                </Menu>
+                        <LinkRow icon="pricetags" label={t('showcase.mine')} to="/showcase/mine" />
+                    </Menu>
+                </Section>
             </Content>
         </TabScreen>
     );

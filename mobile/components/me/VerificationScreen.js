@@ -1,7 +1,8 @@
 import { verificationRequest } from '@expert-market/domain/profileSections';
-import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fetchVerificationRequests, requestVerification } from '../../api/profiles';
+import { requestVerification } from '../../api/profiles';
+import { useVerificationRequests } from '../../hooks/useProfile';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { useUser } from '../../stores/session';
 import { SubmitButton } from '../form';
@@ -14,7 +15,7 @@ function RequestForm({ latest, onSent }) {
         schema: verificationRequest,
         defaultValues: { documentId: null },
         save: requestVerification,
-        onSaved: () => onSent(),
+        onSaved: onSent,
     });
     return (
         <>
@@ -39,10 +40,13 @@ function RequestForm({ latest, onSent }) {
 export function VerificationScreen() {
     const { t } = useTranslation();
     const { verified } = useUser().profile;
-    const { data, error, refetch } = useQuery({
-        queryKey: ['verification'],
-        queryFn: fetchVerificationRequests,
-    });
+    const query = useVerificationRequests();
+    const [wasJustSent, setJustSent] = useState(false);
+
+    function noteSent() {
+        setJustSent(true);
+        return query.refetch();
+    }
 
     function show({ items: [latest] }) {
         if (verified)
@@ -57,17 +61,17 @@ export function VerificationScreen() {
             return (
                 <EmptyState
                     icon="time"
-                    title={t('errors.ALREADY_UNDER_REVIEW')}
+                    title={wasJustSent ? t('verification.sent') : t('errors.ALREADY_UNDER_REVIEW')}
                     hint={t('verification.next')}
                 />
             );
-        return <RequestForm latest={latest} onSent={refetch} />;
+        return <RequestForm latest={latest} onSent={noteSent} />;
     }
 
     return (
-        <Screen title={t('verification.title')}>
+        <Screen title={t('verification.name')}>
             <Content>
-                <Loaded query={{ data, error, refetch }}>{show}</Loaded>
+                <Loaded query={query}>{show}</Loaded>
             </Content>
         </Screen>
     );

@@ -45,7 +45,7 @@ export function Visibility() {
                 label={t('me.expertMode')}
                 hint={profile.expertMode ? t('me.expertModeOn') : t('me.expertModeOff')}
                 value={profile.expertMode}
-                disabled={isSwitching}
+                isBusy={isSwitching}
                 onChange={(on) => (on ? setPreviewing(true) : switchMode(false))}
             />
             <SwitchRow
@@ -53,7 +53,7 @@ export function Visibility() {
                 label={t('me.global')}
                 hint={t('me.globalHint')}
                 value={profile.globalVisible}
-                disabled={isSettingGlobal}
+                isBusy={isSettingGlobal}
                 onChange={setGlobal}
             />
             {(locationMode === 'gps' || profile.exactPin) && (
@@ -62,7 +62,7 @@ export function Visibility() {
                     label={t('me.exact')}
                     hint={t('me.exactHint')}
                     value={profile.exactPin}
-                    disabled={isSettingExact}
+                    isBusy={isSettingExact}
                     onChange={askForExact}
                 />
             )}

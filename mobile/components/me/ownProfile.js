@@ -17,7 +17,7 @@ export function WithOwnProfile({ title, children }) {
     );
 }
 
-/** A form over part of one's profile. If `costsBadge(values)`, a verified person is asked first. */
+/** A form over part of one's profile. If `costsBadge(values, profile)`, the verified are asked first. */
 export function useProfileForm({ profile, costsBadge, ...options }) {
     const { t } = useTranslation();
     const form = useSaveForm({
@@ -31,13 +31,15 @@ export function useProfileForm({ profile, costsBadge, ...options }) {
         },
     });
     async function submit() {
+        // As the server will see them. Values that it would refuse cost nothing.
+        const { data: values } = options.schema.safeParse(form.getValues());
         const question = {
             title: t('me.loseBadgeTitle'),
             message: t('me.loseBadgeMessage'),
             confirmLabel: t('actions.save'),
             isDestructive: true,
         };
-        const mustAsk = profile.verified && costsBadge?.(form.getValues());
+        const mustAsk = profile.verified && values && costsBadge?.(values, profile);
         if (!mustAsk || (await confirm(question))) await form.submit();
     }
     return { ...form, submit };

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchReports, fetchVerificationQueue } from '../../api/safety';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { ChoiceChips, PagedList, Screen } from '../ui';
+import { useUser } from '../../stores/session';
+import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { PagedList, Screen, Segments } from '../ui';
 import { ReportCard } from './ReportCard';
 import { QUEUES_KEY } from './useDecision';
 import { VerificationCard } from './VerificationCard';
@@ -21,7 +23,7 @@ const QUEUES = {
     resolved: reportsIn('resolved'),
 };
 
-export function ModerationScreen() {
+function Queues() {
     const { t } = useTranslation();
     const [queue, setQueue] = useState('verification');
     const { fetchPage, renderItem } = QUEUES[queue];
@@ -37,7 +39,7 @@ export function ModerationScreen() {
                 query={query}
                 renderItem={renderItem}
                 header={
-                    <ChoiceChips
+                    <Segments
                         label={t('moderation.title')}
                         options={tabs}
                         value={queue}
@@ -53,3 +55,5 @@ export function ModerationScreen() {
         </Screen>
     );
 }
+
+export const ModerationScreen = () => (useUser().isModerator ? <Queues /> : <NotFoundScreen />);

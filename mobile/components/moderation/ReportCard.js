@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { decideReport } from '../../api/safety';
 import { useFormat } from '../../hooks/useFormat';
 import { confirm } from '../../stores/feedback';
+import { PersonLink } from '../listings/PersonLink';
 import { Button, Card, Notice, Row, Tag, Text } from '../ui';
-import { CasePerson } from './CasePerson';
 import { ReportedContent } from './ReportedContent';
 import { styles } from './styles/ReportCard.styles';
 import { useDecision } from './useDecision';
@@ -20,7 +20,7 @@ const actionsFor = ({ state, content, owner }) =>
 
 function Actions({ report }) {
     const { t } = useTranslation();
-    const [decide, isDeciding] = useDecision((action) => decideReport(report.id, action));
+    const [decide, isDeciding, decision] = useDecision((action) => decideReport(report.id, action));
 
     async function choose(action) {
         const question = {
@@ -39,6 +39,7 @@ function Actions({ report }) {
                     key={action}
                     variant={VARIANTS[action] ?? 'tinted'}
                     label={t(`moderation.actions.${action}`)}
+                    isBusy={isDeciding && action === decision}
                     disabled={isDeciding}
                     style={styles.action}
                     onPress={() => choose(action)}
@@ -55,7 +56,11 @@ export function ReportCard({ report }) {
     const nameOf = (name) => name || t('person.deleted');
     return (
         <Card>
-            <CasePerson person={owner} detail={t(`moderation.targets.${report.targetType}`)} />
+            <PersonLink
+                id={owner.id}
+                name={owner.displayName || null}
+                caption={t(`moderation.targets.${report.targetType}`)}
+            />
             <Row wraps>
                 <Tag
                     tone="waiting"

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DocumentLink, VideoView } from '../media';
-import { Photo, Rating, Text } from '../ui';
+import { Stars } from '../reviews/Stars';
+import { Photo, Text } from '../ui';
 import { styles } from './styles/ReportedContent.styles';
 
 function ReportedFile({ file }) {
@@ -21,7 +22,7 @@ export function ReportedContent({ content }) {
     return (
         <View style={styles.quote}>
             {title ? <Text variant="label">{title}</Text> : null}
-            {stars ? <Rating average={stars} count={1} /> : null}
+            {stars ? <Stars count={stars} /> : null}
             {text ? <Text>{text}</Text> : null}
             {media.map((file) => (
                 <ReportedFile key={file.id} file={file} />

@@ -5,9 +5,9 @@ import { decideVerification } from '../../api/safety';
 import { useFormat } from '../../hooks/useFormat';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { SubmitButton, TextField } from '../form';
+import { PersonLink } from '../listings/PersonLink';
 import { DocumentLink } from '../media';
 import { Button, Card, Fill, Row, Sheet, Text } from '../ui';
-import { CasePerson } from './CasePerson';
 import { sendDecision, useDecision } from './useDecision';
 
 function RejectSheet({ request, onClose }) {
@@ -41,10 +41,8 @@ export function VerificationCard({ request }) {
     const { person, credentials, document, createdAt } = request;
     return (
         <Card>
-            <CasePerson
-                person={person}
-                detail={[...person.titles, format.age(createdAt)].join(' · ')}
-            />
+            <PersonLink id={person.id} name={person.displayName} caption={format.age(createdAt)} />
+            {person.titles.length > 0 && <Text variant="label">{person.titles.join(' · ')}</Text>}
             {credentials.length === 0 && <Text>{t('moderation.noCredentials')}</Text>}
             {credentials.map(({ id, title, issuer, year }) => (
                 <Text key={id}>{[title, issuer, year].filter(Boolean).join(' · ')}</Text>

@@ -1,5 +1,4 @@
 import { displayName } from '@expert-market/domain/accounts';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -28,7 +27,6 @@ async function save({ displayName: name, photo, location }) {
 export function OnboardingScreen() {
     const { t } = useTranslation();
     const user = useUser();
-    const [isUploading, setUploading] = useState(false);
     const form = useSaveForm({
         schema,
         save,
@@ -46,7 +44,7 @@ export function OnboardingScreen() {
                 name={name}
                 photoUrl={photo?.url}
                 onChange={(upload) => form.setValue('photo', upload)}
-                onBusyChange={setUploading}
+                onBusyChange={form.setUploading}
             />
             <TextField
                 form={form}
@@ -57,8 +55,8 @@ export function OnboardingScreen() {
                 autoCapitalize="words"
             />
             <LocationField form={form} name="location" />
-            <SubmitButton form={form} label={t('onboarding.finish')} disabled={isUploading} />
-            <Button variant="link" label={t('onboarding.signOut')} onPress={() => signOut()} />
+            <SubmitButton form={form} label={t('onboarding.finish')} />
+            <Button variant="link" label={t('settings.signOut')} onPress={() => signOut()} />
         </HeroPage>
     );
 }

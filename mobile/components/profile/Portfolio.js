@@ -46,9 +46,6 @@ export function Portfolio({ items }) {
                     onPress={() => carousel.current?.prev()}
                 />
                 <Fill>
-                    {items[shown]?.caption ? (
-                        <Text style={styles.caption}>{items[shown].caption}</Text>
-                    ) : null}
                     <Text variant="caption" style={styles.caption}>
                         {labelOf(shown)}
                     </Text>
@@ -61,6 +58,9 @@ export function Portfolio({ items }) {
                     onPress={() => carousel.current?.next()}
                 />
             </Row>
+            {items[shown]?.caption ? (
+                <Text style={styles.caption}>{items[shown].caption}</Text>
+            ) : null}
         </View>
     );
 }

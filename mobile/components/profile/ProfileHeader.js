@@ -3,7 +3,18 @@ import { View } from 'react-native';
 import { useCategories } from '../../hooks/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { StatusRing } from '../statuses';
-import { Avatar, Card, HeaderArt, Price, Rating, Row, Tag, Text, VerifiedBadge } from '../ui';
+import {
+    Avatar,
+    Card,
+    ExpandableText,
+    HeaderArt,
+    Price,
+    Rating,
+    Row,
+    Tag,
+    Text,
+    VerifiedBadge,
+} from '../ui';
 import { styles } from './styles/ProfileHeader.styles';
 
 function Stat({ label, children }) {
@@ -64,7 +75,7 @@ export function ProfileHeader({ profile }) {
                     />
                 </Stat>
             </Card>
-            {profile.bio ? <Text>{profile.bio}</Text> : null}
+            <ExpandableText>{profile.bio}</ExpandableText>
         </View>
     );
 }

@@ -4,42 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useProfile, useReviews } from '../../hooks/useProfile';
 import { useUser } from '../../stores/session';
+import { goBack } from '../../utils/navigation';
 import { MessageButton } from '../chat/MessageButton';
 import { RecordScreen } from '../listings/RecordScreen';
 import { ReviewCard } from '../reviews/ReviewCard';
 import { ReportButton } from '../safety/ReportButton';
-import { Button, Card, Chip, ChipGroup, Fill, PagedList, Price, Row, Screen, Text } from '../ui';
+import { Button, Fill, PagedList, Row, Screen, Segments } from '../ui';
+import { CredentialCard, ServiceCard } from './cards';
 import { Portfolio } from './Portfolio';
 import { ProfileHeader } from './ProfileHeader';
 import { SECTION_ICONS } from './sectionIcons';
 import { styles } from './styles/ProfileScreen.styles';
 
-function ServiceCard({ service: { name, description, price, priceUnit }, currency }) {
+function Actions({ id, isOwn, hasReviewed }) {
     const { t } = useTranslation();
-    return (
-        <Card>
-            <Text variant="label">{name}</Text>
-            {description ? <Text>{description}</Text> : null}
-            <Row wraps alignsTop>
-                {price !== null && <Price min={price} max={price} currency={currency} />}
-                <Text variant="caption">{t(`profile.units.${priceUnit}`)}</Text>
-            </Row>
-        </Card>
-    );
-}
-
-function CredentialCard({ credential: { title, issuer, year } }) {
-    return (
-        <Card>
-            <Text variant="label">{title}</Text>
-            <Text>{[issuer, year].filter(Boolean).join(' · ')}</Text>
-        </Card>
-    );
-}
-
-function Actions({ id }) {
-    const { t } = useTranslation();
-    if (useUser().id === id)
+    if (isOwn)
         return (
             <Button
                 icon="create"
@@ -52,7 +31,7 @@ function Actions({ id }) {
             <Fill share={2}>
                 <Button
                     variant="secondary"
-                    label={t('reviews.review')}
+                    label={hasReviewed ? t('reviews.mine') : t('reviews.review')}
                     onPress={() => router.push(`/profiles/${id}/review`)}
                 />
             </Fill>
@@ -67,6 +46,7 @@ function Profile({ query, profile, firstTab }) {
     const { t } = useTranslation();
     const [tab, setTab] = useState(Object.hasOwn(SECTION_ICONS, firstTab) ? firstTab : 'services');
     const reviews = useReviews(profile.id);
+    const isOwn = useUser().id === profile.id;
     const whole = (items) => ({ ...query, items, loadMore() {} });
     const [list, renderItem] = {
         services: [
@@ -84,6 +64,16 @@ function Profile({ query, profile, firstTab }) {
         ],
         reviews: [reviews, (review) => <ReviewCard review={review} />],
     }[tab];
+    const tabs = Object.keys(SECTION_ICONS).map((value) => ({
+        value,
+        label: t(`profile.sections.${value}`),
+    }));
+    const fillIn = isOwn &&
+        tab !== 'reviews' && {
+            label: t('me.add'),
+            icon: 'add',
+            onPress: () => router.push(`/profile/${tab}`),
+        };
 
     return (
         <Screen
@@ -94,28 +84,34 @@ function Profile({ query, profile, firstTab }) {
                     targetId={profile.id}
                     ownerId={profile.id}
                     ownerName={profile.displayName}
+                    onBlocked={goBack}
                 />
             }
-            footer={<Actions id={profile.id} />}
+            footer={
+                <Actions
+                    id={profile.id}
+                    isOwn={isOwn}
+                    hasReviewed={Boolean(reviews.data?.pages[0].mine)}
+                />
+            }
         >
             <PagedList
                 query={list}
                 renderItem={renderItem}
-                empty={{ icon: SECTION_ICONS[tab], title: t(`profile.empty.${tab}`) }}
+                empty={{
+                    icon: SECTION_ICONS[tab],
+                    title: t(`profile.empty.${tab}`),
+                    action: fillIn,
+                }}
                 header={
                     <View style={styles.top}>
                         <ProfileHeader profile={profile} />
-                        <ChipGroup role="tablist" aria-label={t('profile.title')}>
-                            {Object.keys(SECTION_ICONS).map((name) => (
-                                <Chip
-                                    key={name}
-                                    role="tab"
-                                    label={t(`profile.sections.${name}`)}
-                                    isSelected={name === tab}
-                                    onPress={() => setTab(name)}
-                                />
-                            ))}
-                        </ChipGroup>
+                        <Segments
+                            label={t('profile.title')}
+                            options={tabs}
+                            value={tab}
+                            onChange={setTab}
+                        />
                     </View>
                 }
             />

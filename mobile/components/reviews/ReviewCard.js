@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { PersonLink } from '../listings/PersonLink';
 import { ReportButton } from '../safety/ReportButton';
-import { Card, Fill, Row, Tag, Text } from '../ui';
+import { Card, ExpandableText, Fill, Row } from '../ui';
+import { Stars } from './Stars';
 
 export function ReviewCard({ review }) {
-    const { t } = useTranslation();
     const format = useFormat();
     const { id, reviewerId, reviewerName } = review;
     return (
@@ -26,8 +25,8 @@ export function ReviewCard({ review }) {
                     ownerName={reviewerName}
                 />
             </Row>
-            <Tag tone="waiting" icon="star" label={t('reviews.stars', { count: review.stars })} />
-            {review.text ? <Text>{review.text}</Text> : null}
+            <Stars count={review.stars} />
+            <ExpandableText>{review.text}</ExpandableText>
         </Card>
     );
 }

@@ -3,19 +3,24 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { addReview, changeReview, fetchReviews, removeReview } from '../../api/profiles';
 import { useAction } from '../../hooks/useAction';
-import { refreshProfile, useFresh } from '../../hooks/useProfile';
+import { refreshProfile, useFresh, useProfile } from '../../hooks/useProfile';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { confirm, showToast } from '../../stores/feedback';
 import { goBack } from '../../utils/navigation';
 import { FormScreen, TextField, useField } from '../form';
 import { RecordScreen } from '../listings/RecordScreen';
-import { Button, Icon, Labelled, Row, Touchable } from '../ui';
+import { Avatar, Button, Fill, Labelled, Row, Text, Touchable } from '../ui';
+import { Star } from './Stars';
 
 function StarsField({ form }) {
     const { t } = useTranslation();
     const { value, onChange, problem } = useField(form, 'stars');
     return (
-        <Labelled label={t('profile.rating')} problem={problem}>
+        <Labelled
+            label={t('profile.rating')}
+            hint={t(`reviews.meanings.${value ?? 0}`)}
+            problem={problem}
+        >
             <Row role="radiogroup" aria-label={t('profile.rating')}>
                 {STARS.map((count) => (
                     <Touchable
@@ -25,15 +30,26 @@ function StarsField({ form }) {
                         label={t('reviews.stars', { count })}
                         onPress={() => onChange(count)}
                     >
-                        <Icon
-                            name={count <= value ? 'star' : 'star-outline'}
-                            size={36}
-                            color="star"
-                        />
+                        <Star isLit={count <= value} size={36} />
                     </Touchable>
                 ))}
             </Row>
         </Labelled>
+    );
+}
+
+function Reviewee({ id }) {
+    const { data: profile } = useProfile(id);
+    if (!profile) return null;
+    return (
+        <Row gap="md">
+            <Avatar name={profile.displayName} url={profile.photoUrl} />
+            <Fill>
+                <Text variant="heading" numberOfLines={2}>
+                    {profile.displayName}
+                </Text>
+            </Fill>
+        </Row>
     );
 }
 
@@ -69,8 +85,15 @@ function ReviewForm({ revieweeId, mine }) {
 
     return (
         <FormScreen title={t('reviews.yours')} form={form}>
+            <Reviewee id={revieweeId} />
             <StarsField form={form} />
-            <TextField multiline form={form} name="text" label={t('reviews.text')} />
+            <TextField
+                multiline
+                form={form}
+                name="text"
+                label={t('reviews.text')}
+                hint={t('reviews.public')}
+            />
             {reviewId && (
                 <Button
                     variant="dangerTinted"

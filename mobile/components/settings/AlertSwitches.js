@@ -10,8 +10,12 @@ export function AlertSwitches() {
     const { t } = useTranslation();
     const user = useUser();
     const muted = user.mutedNotifications;
-    const [save, isSaving] = useAction(muteNotifications, (saved) =>
-        setUser({ ...user, ...saved }),
+    const [flip, isSaving, flipped] = useAction(
+        (type) =>
+            muteNotifications(
+                muted.includes(type) ? muted.filter((other) => other !== type) : [...muted, type],
+            ),
+        (saved) => setUser({ ...user, ...saved }),
     );
     return (
         <Menu>
@@ -21,9 +25,8 @@ export function AlertSwitches() {
                     label={t(`notifications.types.${type}`)}
                     value={!muted.includes(type)}
                     disabled={isSaving}
-                    onChange={(isOn) =>
-                        save(isOn ? muted.filter((other) => other !== type) : [...muted, type])
-                    }
+                    isBusy={isSaving && type === flipped}
+                    onChange={() => flip(type)}
                 />
             ))}
         </Menu>

@@ -17,7 +17,9 @@ function BlockedPerson({ id, displayName: name }) {
             <Row gap="md">
                 <Avatar name={name} size={40} />
                 <Fill>
-                    <Text variant="label">{name}</Text>
+                    <Text variant="label" numberOfLines={2}>
+                        {name}
+                    </Text>
                 </Fill>
                 <Button
                     variant="tinted"

@@ -51,6 +51,7 @@ export function LeavingRows() {
                 label={t('settings.delete')}
                 isDestructive
                 trailing={null}
+                hint={isRemoving ? t('settings.deleting') : undefined}
                 disabled={isRemoving}
                 onPress={askToDelete}
             />

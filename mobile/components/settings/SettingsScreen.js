@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../stores/session';
@@ -16,6 +17,7 @@ export function SettingsScreen() {
                     <LanguagePicker />
                 </Section>
                 <Section title={t('settings.account')}>
+                    {email && <Text>{t('settings.signedInAs', { email })}</Text>}
                     <Menu>
                         <MenuRow
                             icon="location-outline"
@@ -27,7 +29,6 @@ export function SettingsScreen() {
                             <MenuRow
                                 icon="lock-closed-outline"
                                 label={t('passwords.change')}
-                                hint={email}
                                 onPress={() => router.push('/settings/password')}
                             />
                         )}
@@ -44,6 +45,9 @@ export function SettingsScreen() {
                 </Section>
                 <OperatorLinks />
                 <LeavingRows />
+                <Text variant="caption">
+                    {t('settings.version', { version: Constants.expoConfig.version })}
+                </Text>
             </Content>
         </Screen>
     );

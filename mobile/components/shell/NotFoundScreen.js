@@ -5,7 +5,7 @@ import { EmptyState, Screen } from '../ui';
 export function NotFoundScreen() {
     const { t } = useTranslation();
     return (
-        <Screen title={t('states.gone')}>
+        <Screen title={t('states.notFound')}>
             <EmptyState
                 icon="compass"
                 title={t('errors.NOT_FOUND')}

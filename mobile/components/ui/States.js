@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
+import { colors } from '../../constants/theme';
 import { describeError } from '../../utils/describeError';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { Row } from './Row';
 import { styles } from './styles/States.styles';
 import { Text } from './Text';
 
@@ -41,6 +43,16 @@ export function ErrorState({ error, onRetry }) {
             hint={hint}
             action={{ label: t('actions.retry'), icon: 'refresh', onPress: () => onRetry() }}
         />
+    );
+}
+
+/** A line that says what is being waited for. */
+export function Working({ label }) {
+    return (
+        <Row role="status">
+            <ActivityIndicator aria-hidden color={colors.primary} />
+            <Text variant="caption">{label}</Text>
+        </Row>
     );
 }
 

@@ -19,6 +19,6 @@ export { Fill, Row } from './Row';
 export { Content, HeaderArt, Screen, TabScreen, useStatusBar } from './Screen';
 export { Segments } from './Segments';
 export { Sheet } from './Sheet';
-export { EmptyState, ErrorState, Loaded, Skeleton, isGone } from './States';
+export { EmptyState, ErrorState, Loaded, Skeleton, Working, isGone } from './States';
 export { Text } from './Text';
 export { Touchable } from './Touchable';

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../form';
 
-export function EmailField({ form }) {
+/** The keyboard's action key goes to the field named `next`, or else sends the form. */
+export function EmailField({ form, next }) {
     const { t } = useTranslation();
     return (
         <TextField
@@ -13,6 +14,8 @@ export function EmailField({ form }) {
             autoComplete="email"
             autoCapitalize="none"
             autoCorrect={false}
+            enterKeyHint={next ? 'next' : 'send'}
+            onSubmitEditing={next ? () => form.setFocus(next) : form.submit}
         />
     );
 }

@@ -1,12 +1,16 @@
 import { Image } from 'expo-image';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Content, Row, Text, useStatusBar } from '../ui';
 import { styles } from './styles/HeroPage.styles';
 
+// Below this the heading shrinks, so that the form and its button are in sight.
+const SHORT_WINDOW = 700;
+
 /** The dark page with a white card that frames everything before the map. */
 export function HeroPage({ title, subtitle, above, children }) {
     const insets = useSafeAreaInsets();
+    const isShort = useWindowDimensions().height < SHORT_WINDOW;
     useStatusBar('light');
     return (
         <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -16,7 +20,7 @@ export function HeroPage({ title, subtitle, above, children }) {
                 accessibilityLabel=""
                 style={styles.backdrop}
             />
-            <Content style={styles.content}>
+            <Content style={[styles.content, isShort && styles.shortContent]}>
                 <Row gap="md">
                     <Image
                         source={require('../../assets/logo.png')}
@@ -27,10 +31,14 @@ export function HeroPage({ title, subtitle, above, children }) {
                     <Text variant="pageTitle">Expert Market</Text>
                 </Row>
                 <View style={styles.words}>
-                    <Text variant="display" color="white" role="heading" style={styles.title}>
+                    <Text variant={isShort ? 'title' : 'display'} color="white" role="heading">
                         {title}
                     </Text>
-                    <Text color="line">{subtitle}</Text>
+                    {subtitle && (
+                        <Text variant={isShort ? 'caption' : 'body'} color="line">
+                            {subtitle}
+                        </Text>
+                    )}
                 </View>
                 {above}
                 <View style={styles.card}>{children}</View>

@@ -43,7 +43,7 @@ function EnterCode({ email }) {
     });
     return (
         <>
-            <EmailField form={form} />
+            <EmailField form={form} next="code" />
             <TextField
                 form={form}
                 name="code"

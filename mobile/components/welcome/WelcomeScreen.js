@@ -6,7 +6,8 @@ import { logIn, register } from '../../api/auth';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { SubmitButton } from '../form';
 import { SampleAccounts } from '../samples/SampleAccounts';
-import { Button, LanguagePicker } from '../ui';
+import { OperatorLinks } from '../settings/OperatorLinks';
+import { Button, LanguagePicker, Segments } from '../ui';
 import { EmailField, PasswordField } from './AccountFields';
 import { HeroPage } from './HeroPage';
 import { ProviderButtons } from './ProviderButtons';
@@ -21,9 +22,9 @@ export function WelcomeScreen() {
             isNew ? register({ ...values, language: i18n.language }) : logIn(values),
     });
 
-    function switchMode() {
+    function switchMode(wantsNew) {
         form.clearProblems();
-        setNew(!isNew);
+        setNew(wantsNew);
     }
 
     return (
@@ -33,7 +34,16 @@ export function WelcomeScreen() {
             above={<LanguagePicker />}
         >
             <SampleAccounts />
-            <EmailField form={form} />
+            <Segments
+                label={t('settings.account')}
+                options={[
+                    { value: false, label: t('welcome.toSignIn') },
+                    { value: true, label: t('welcome.toRegister') },
+                ]}
+                value={isNew}
+                onChange={switchMode}
+            />
+            <EmailField form={form} next="password" />
             <PasswordField
                 form={form}
                 name="password"
@@ -42,12 +52,9 @@ export function WelcomeScreen() {
             />
             <SubmitButton form={form} label={isNew ? t('welcome.register') : t('welcome.signIn')} />
             <ProviderButtons />
-            <Button
-                variant="link"
-                label={isNew ? t('welcome.toSignIn') : t('welcome.toRegister')}
-                onPress={switchMode}
-            />
-            {!isNew && (
+            {isNew ? (
+                <OperatorLinks kinds={['terms', 'privacy']} />
+            ) : (
                 <Button
                     variant="link"
                     label={t('passwords.forgot')}

@@ -1,1 +1,1 @@
-export { CredentialsScreen as default } from '../../../components/me/SectionScreens';
+export { CredentialsScreen as default } from '../../../components/me/CredentialsScreen';

@@ -1,1 +1,1 @@
-export { PortfolioScreen as default } from '../../../components/me/SectionScreens';
+export { PortfolioScreen as default } from '../../../components/me/PortfolioScreen';

@@ -1,1 +1,1 @@
-export { ServicesScreen as default } from '../../../components/me/SectionScreens';
+export { ServicesScreen as default } from '../../../components/me/ServicesScreen';

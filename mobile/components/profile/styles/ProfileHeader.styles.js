@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, space } from '../../../constants/theme';
+import { colors, radius, space, yielding } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     header: { gap: space.sm },
@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.white,
     },
     middle: { justifyContent: 'center' },
-    words: { flexShrink: 1, textAlign: 'center' },
+    words: { ...yielding, textAlign: 'center' },
     stats: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
     stat: { gap: space.xs, maxWidth: '100%' },
 });
