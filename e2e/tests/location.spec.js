@@ -1,5 +1,6 @@
 import { makePhoto } from '../../server/src/testing/media.js';
-import { button, expectAccessible, heading, shown, textbox } from '../support/controls.js';
+import { button, expectAccessible, heading, shown, tab, textbox } from '../support/controls.js';
+import { choosePhoto } from '../support/files.js';
 import { NAIROBI, PASSWORD, expect, test } from '../support/fixtures.js';
 import { addExpert, cameraOf, kmFrom, mapPath, mapReady, pin } from '../support/map.js';
 
@@ -12,7 +13,7 @@ test('a newcomer signs up, gives a name, a photo and GPS, and reaches the map', 
 }) => {
     await addExpert(server, 'Baraka', { north: 1 });
     const page = await open(null, withGps(NAIROBI));
-    await button(page, 'New here? Create an account').click();
+    await tab(page, 'Sign up').click();
     await textbox(page, 'Email').fill('newcomer@example.com');
     await textbox(page, 'Password').fill(PASSWORD);
     await button(page, 'Create account').click();
@@ -21,11 +22,7 @@ test('a newcomer signs up, gives a name, a photo and GPS, and reaches the map', 
     await expect(shown(page, 'This is needed.').first()).toBeVisible();
     await expect(shown(page, 'Set your location first.')).toBeVisible();
     await textbox(page, 'Your name').fill('Wanjirũ');
-    const chooser = page.waitForEvent('filechooser');
-    await button(page, 'Choose a photo').click();
-    await (
-        await chooser
-    ).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer: await makePhoto() });
+    await choosePhoto(button(page, 'Choose a photo'), await makePhoto());
     await expect(button(page, 'Remove photo')).toBeVisible();
     await button(page, 'Use GPS').click();
     await expect(shown(page, 'Position found by GPS')).toBeVisible();
@@ -66,9 +63,12 @@ test('Onboarding can be left by signing out', async ({ server, open }) => {
     await expect(heading(page, 'Find an expert near you')).toBeVisible();
 });
 
-test('the city chip asks before it moves an expert’s pin', async ({ server, open }) => {
+test('the city chip asks before it moves an expert’s pin, to a city or by GPS', async ({
+    server,
+    open,
+}) => {
     const expert = await addExpert(server, 'Baraka');
-    const page = await open(expert);
+    const page = await open(expert, withGps(NAIROBI));
     await button(page, 'Nairobi. Change your location').click();
     await textbox(page, 'City or region').fill('mombasa');
     const mombasa = page.getByRole('button', { name: /^Mombasa, / }).first();
@@ -79,6 +79,12 @@ test('the city chip asks before it moves an expert’s pin', async ({ server, op
     await button(page, 'Move').click();
     await expect(button(page, 'Mombasa. Change your location')).toBeVisible();
     await expect.poll(() => cameraOf(page).lng).toBeCloseTo(39.66, 1);
+
+    await button(page, 'Mombasa. Change your location').click();
+    await button(page, 'Use GPS').click();
+    await button(page, 'Move').click();
+    await expect(button(page, 'Nairobi. Change your location')).toBeVisible();
+    expect((await expert.get('/me')).locationMode).toBe('gps');
 });
 
 test('GPS saves a point only after a move of 500 m, and recentre returns to it', async ({

@@ -110,7 +110,7 @@ test('offline, saved pins stay and can be filtered; back online, the map catches
 
     await page.context().setOffline(true);
     await expect(shown(page, 'You are offline').first()).toBeVisible();
-    await expect(mapStatus(page)).toHaveText(/^Saved .* ago$/);
+    await expect(mapStatus(page)).toHaveText(/^Saved (just now|.* ago)$/);
     await expect(clusters(page)).toHaveAccessibleName('Group of 2 experts, not up to date');
     await expect(pins(page)).toHaveCount(2);
 

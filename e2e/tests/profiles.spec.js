@@ -1,3 +1,4 @@
+import { isOnBoard } from '../../server/src/testing/listings.js';
 import { makePhoto } from '../../server/src/testing/media.js';
 import {
     button,
@@ -8,9 +9,10 @@ import {
     shown,
     tab,
     textbox,
+    toggle,
 } from '../support/controls.js';
 import { choosePhoto } from '../support/files.js';
-import { expect, test } from '../support/fixtures.js';
+import { NAIROBI, expect, test } from '../support/fixtures.js';
 
 async function fillIn(page, values) {
     for (const [label, typed] of Object.entries(values)) await textbox(page, label).fill(typed);
@@ -39,12 +41,12 @@ test('acceptance 10: a third review of 3 stars makes the average 3.0 of 3', asyn
     await expect(shown(page, 'Came the same evening.')).toBeVisible();
     await expectAccessible(page);
 
-    await button(page, 'Review').click();
+    await button(page, 'My review').click();
     await radio(page, '5 stars').click();
     await button(page, 'Save').click();
     await expect(rated('3.7 out of 5, 3 reviews')).toBeVisible();
 
-    await button(page, 'Review').click();
+    await button(page, 'My review').click();
     await button(page, 'Delete review').click();
     await button(page, 'Delete').click();
     await expect(rated('3.0 out of 5, 2 reviews')).toBeVisible();
@@ -69,7 +71,7 @@ test('an expert fills in a whole profile, and a client reads it', async ({ serve
 
     await button(page, 'Services').click();
     await button(page, 'Add a service').click();
-    await fillIn(page, { Service: 'Rewiring', 'Price in KES': '1,500' });
+    await fillIn(page, { Name: 'Rewiring', 'Price in KES': '1,500' });
     await save(page);
 
     await button(page, 'Credentials').click();
@@ -99,4 +101,36 @@ test('an expert fills in a whole profile, and a client reads it', async ({ serve
     await expect(shown(client, 'Job 1')).toBeVisible();
     await button(client, 'Next photo').click();
     await expect(shown(client, 'Job 2')).toBeVisible();
+});
+
+test('the Global and Exact pin switches show only what the server has saved', async ({
+    server,
+    open,
+}) => {
+    const expert = await server.signUp({ name: 'Baraka', expertMode: true });
+    const client = await server.signUp();
+    const page = await open(expert, { path: '/me' });
+    const [global, exact] = ['Global profile', 'Exact pin'].map((name) => toggle(page, name));
+    const publicPoint = async () => (await expert.get('/me')).publicPoint;
+
+    await global.click();
+    await expect(global).toBeChecked();
+    await expect.poll(() => isOnBoard(client, 'expertsGlobal', expert)).toBe(true);
+
+    await exact.click();
+    await button(page, 'Cancel').click();
+    expect(await publicPoint()).not.toEqual(NAIROBI);
+    await exact.click();
+    await button(page, 'Turn on').click();
+    await expect(exact).toBeChecked();
+    expect(await publicPoint()).toEqual(NAIROBI);
+
+    await page.context().setOffline(true);
+    await exact.click();
+    await expect(shown(page, 'No connection.')).toBeVisible();
+    await expect(exact).toBeChecked();
+    await page.context().setOffline(false);
+    await exact.click();
+    await expect(exact).not.toBeChecked();
+    expect(await publicPoint()).not.toEqual(NAIROBI);
 });

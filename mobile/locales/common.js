@@ -95,6 +95,19 @@ export default {
             NEGATIVE_AMOUNT: 'An amount cannot be below zero.',
             NOT_AN_AMOUNT: 'Enter one amount in digits, such as 1500.',
         },
+        age: {
+            now: 'just now',
+            minute_one: '{{count}} min ago',
+            minute_other: '{{count}} min ago',
+            hour_one: '{{count}} hour ago',
+            hour_other: '{{count}} hours ago',
+            day_one: '{{count}} day ago',
+            day_other: '{{count}} days ago',
+            month_one: '{{count}} month ago',
+            month_other: '{{count}} months ago',
+            year_one: '{{count}} year ago',
+            year_other: '{{count}} years ago',
+        },
     },
     fr: {
         actions: {
@@ -192,6 +205,19 @@ export default {
             NEGATIVE_AMOUNT: 'Un montant ne peut pas être négatif.',
             NOT_AN_AMOUNT: 'Saisissez un seul montant en chiffres, par ex. 1500.',
         },
+        age: {
+            now: 'à l’instant',
+            minute_one: 'il y a {{count}} min',
+            minute_other: 'il y a {{count}} min',
+            hour_one: 'il y a {{count}} h',
+            hour_other: 'il y a {{count}} h',
+            day_one: 'il y a {{count}} jour',
+            day_other: 'il y a {{count}} jours',
+            month_one: 'il y a {{count}} mois',
+            month_other: 'il y a {{count}} mois',
+            year_one: 'il y a {{count}} an',
+            year_other: 'il y a {{count}} ans',
+        },
     },
     sw: {
         actions: {
@@ -213,7 +239,7 @@ export default {
         },
         tabs: {
             index: 'Ramani',
-            boards: 'Mbao',
+            boards: 'Orodha',
             chats: 'Gumzo',
             notifications: 'Arifa',
             me: 'Mimi',
@@ -288,6 +314,19 @@ export default {
             AMBIGUOUS_AMOUNT: 'Maelfu au desimali? Andika 1500 au 1.5.',
             NEGATIVE_AMOUNT: 'Kiasi hakiwezi kuwa chini ya sifuri.',
             NOT_AN_AMOUNT: 'Andika kiasi kimoja kwa tarakimu, k.m. 1500.',
+        },
+        age: {
+            now: 'sasa hivi',
+            minute_one: 'dakika {{count}} iliyopita',
+            minute_other: 'dakika {{count}} zilizopita',
+            hour_one: 'saa {{count}} iliyopita',
+            hour_other: 'saa {{count}} zilizopita',
+            day_one: 'siku {{count}} iliyopita',
+            day_other: 'siku {{count}} zilizopita',
+            month_one: 'mwezi {{count}} uliopita',
+            month_other: 'miezi {{count}} iliyopita',
+            year_one: 'mwaka {{count}} uliopita',
+            year_other: 'miaka {{count}} iliyopita',
         },
     },
 };

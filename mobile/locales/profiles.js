@@ -111,12 +111,12 @@ export default {
             send: 'Send request',
             next: 'A moderator will check your document. The answer comes to Activity.',
             keep: 'The badge stays until you change your name or credentials.',
-            rejected: 'Your last request was refused: {{reason}}',
+            rejected: 'Your last request was declined: {{reason}}',
             name: 'Verification',
             sent: 'Request sent',
             states: {
                 pending: 'Under review',
-                rejected: 'Your last request was refused',
+                rejected: 'Your last request was declined',
             },
         },
         errors: {
@@ -345,7 +345,7 @@ export default {
             loseBadgeMessage: 'Ukibadilisha jina au vyeti, itabidi uombe uthibitisho tena.',
             add: 'Ongeza',
             whatClientsSee: 'Wanachoona wateja',
-            onBoards: 'Kwenye mbao',
+            onBoards: 'Kwenye orodha',
             serviceNumber: 'Huduma ya {{number}}',
             serviceDetails: 'Inachojumuisha (si lazima)',
             credentialNumber: 'Cheti cha {{number}}',

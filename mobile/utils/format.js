@@ -2,10 +2,9 @@ import { shownRating } from '@expert-market/domain/profiles';
 import dayjs from 'dayjs';
 import 'dayjs/locale/fr';
 import 'dayjs/locale/sw';
-import relativeTime from 'dayjs/plugin/relativeTime';
 import i18n from '../locales/i18n';
 
-dayjs.extend(relativeTime);
+const AGE_UNITS = ['year', 'month', 'day', 'hour', 'minute'];
 
 const numberFormats = new Map();
 
@@ -51,7 +50,11 @@ function createFormatter(language) {
         shortNumber: (value) => formatShort(language, value),
         shortMoney: (value, currency) =>
             formatShort(language, value, { style: 'currency', currency }),
-        age: (time) => moment(Math.min(dayjs(time), Date.now())).fromNow(),
+        age(time) {
+            const since = (unit) => dayjs().diff(time, unit);
+            const unit = AGE_UNITS.find((candidate) => since(candidate) >= 1);
+            return unit ? t(`age.${unit}`, { count: since(unit) }) : t('age.now');
+        },
         date: (time) => moment(time).format('D MMM YYYY'),
         time: (time) => moment(time).format('HH:mm'),
         /** Either bound may be null; with both null the result is null. */

@@ -11,3 +11,14 @@ test.each([
 ])('%s shows %s to %s %s as %s', (language, min, max, currency, expected) => {
     expect(plain(formatterFor(language).priceRange(min, max, currency))).toBe(expected);
 });
+
+test.each([
+    ['en', -5, 'just now'],
+    ['en', 0, 'just now'],
+    ['en', 61, '1 hour ago'],
+    ['fr', 3 * 24 * 60 + 90, 'il y a 3 jours'],
+    ['sw', 5, 'dakika 5 zilizopita'],
+    ['sw', 400 * 24 * 60, 'mwaka 1 uliopita'],
+])('%s words an age of %i minutes as %s', (language, minutes, expected) => {
+    expect(formatterFor(language).age(Date.now() - minutes * 60_000)).toBe(expected);
+});

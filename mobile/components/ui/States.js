@@ -35,11 +35,10 @@ export function ErrorState({ error, onRetry }) {
     const { t } = useTranslation();
     const hint = isBrokenLink(error) ? t('errors.NOT_FOUND') : describeError(error);
     if (isGone(error)) return <EmptyState icon="eye-off" title={t('states.gone')} hint={hint} />;
-    const isOffline = error.code === 'OFFLINE';
     return (
         <EmptyState
-            icon={isOffline ? 'cloud-offline' : 'alert-circle'}
-            title={isOffline ? t('states.offline') : t('states.failed')}
+            icon={error.code === 'OFFLINE' ? 'cloud-offline' : 'alert-circle'}
+            title={t('states.failed')}
             hint={hint}
             action={{ label: t('actions.retry'), icon: 'refresh', onPress: () => onRetry() }}
         />

@@ -11,9 +11,9 @@ export const styles = StyleSheet.create({
         paddingTop: space.xxl,
         paddingBottom: space.xxl,
     },
-    shortContent: { gap: space.xs, paddingTop: space.md },
+    shortContent: { gap: space.sm, paddingTop: space.md },
     logo: { width: 44, height: 44 },
-    words: { flexGrow: 1, justifyContent: 'flex-end', gap: space.xs, paddingTop: space.sm },
+    words: { flexGrow: 1, justifyContent: 'flex-end', gap: space.xs },
     card: {
         ...shadows.floating,
         gap: space.md,
