@@ -12,6 +12,7 @@ import { column } from './column.js';
 import { Group, gridX, gridY } from './grid.js';
 import { PackedExperts } from './packedExperts.js';
 import { addRow, createMasks } from './rowSets.js';
+import { Strips } from './strips.js';
 import { WordIndex } from './wordIndex.js';
 
 const FIRST_RATING = 3;
@@ -98,6 +99,8 @@ export class Leaf {
         const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
         this.whole = whole;
         this.centre = centre;
+        this.latStrips = new Strips(this.lat, south, north);
+        this.lngStrips = new Strips(this.lng, west, east);
         // Along a meridian, then along the longest parallel: no shorter than the direct way.
         this.radiusKm =
             haversineKm(0, 0, (north - south) / 2, 0) + haversineKm(0, 0, 0, (east - west) / 2);

@@ -15,10 +15,17 @@ import {
 
 const matches = createMasks();
 
+const overlaps = ([west, south, east, north], whole) =>
+    whole.north >= south &&
+    whole.south <= north &&
+    (west > east
+        ? whole.east >= west || whole.west <= east
+        : whole.east >= west && whole.west <= east);
+
 function leavesOnMap(tree, bbox, filters) {
     const reach = filters.distance + DISTANCE_MARGIN_KM;
     const isNear = (leaf) => !filters.distance || leaf.distanceKm(filters) - leaf.radiusKm <= reach;
-    return tree.leavesIn(bbox).filter((leaf) => leaf.whole.count > 0 && isNear(leaf));
+    return tree.leavesIn(bbox).filter((leaf) => overlaps(bbox, leaf.whole) && isNear(leaf));
 }
 
 /**
@@ -41,8 +48,8 @@ export class Selection {
         /** The sieves that every facet obeys. */
         this.scope = [
             blockSieve(tree, blockedIds),
-            wordsSieve(filters),
             bbox && bboxSieve(bbox),
+            wordsSieve(filters),
             bbox && distanceSieve(filters),
         ].filter(Boolean);
         this.sieves = [...Object.values(this.faceted).filter(Boolean), ...this.scope];

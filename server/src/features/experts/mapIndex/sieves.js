@@ -7,6 +7,7 @@ import {
     reachesMinimum,
     usdRange,
 } from '@expert-market/domain/filterRules';
+import { bboxAround } from '@expert-market/domain/geo';
 import { searchTerms } from '@expert-market/domain/wordSearch';
 import { SLOT } from './leaf.js';
 import {
@@ -28,6 +29,7 @@ export const DISTANCE_MARGIN_KM = 0.06;
 const anyOf = createMasks();
 const allOf = createMasks();
 const found = createMasks();
+const doubtful = createMasks();
 
 const slotSieve = (slot) => (leaf, mask) => intersect(mask, leaf.masks, slot);
 
@@ -35,21 +37,26 @@ const slotSieve = (slot) => (leaf, mask) => intersect(mask, leaf.masks, slot);
 
 export function bboxSieve([west, south, east, north]) {
     const crosses = west > east;
-    return ({ whole, lat, lng }, mask) => {
+    return (leaf, mask) => {
+        const { whole } = leaf;
         const isInside = crosses
             ? whole.west >= west || whole.east <= east
             : whole.west >= west && whole.east <= east;
         if (isInside && whole.south >= south && whole.north <= north) return true;
-        return keepInside(mask, lat, lng, west, south, east, north);
+        clear(doubtful);
+        leaf.latStrips.narrow(mask, doubtful, south, north);
+        if (crosses) copy(doubtful, mask);
+        else leaf.lngStrips.narrow(mask, doubtful, west, east);
+        return dropOutside(mask, leaf, west, south, east, north);
     };
 }
 
-function keepInside(mask, lat, lng, west, south, east, north) {
+function dropOutside(mask, { lat, lng }, west, south, east, north) {
     const sidesNeeded = west > east ? 1 : 2;
     let left = 0;
     for (let word = 0; word < MASK_WORDS; word++) {
-        let kept = 0;
-        for (let bits = mask[word]; bits !== 0; bits &= bits - 1) {
+        let kept = mask[word] & ~doubtful[word];
+        for (let bits = mask[word] & doubtful[word]; bits !== 0; bits &= bits - 1) {
             const row = lowestRow(word, bits);
             const sides = (lng[row] >= west) + (lng[row] <= east);
             kept |= ((sides >= sidesNeeded) & (lat[row] >= south) & (lat[row] <= north)) << row;
@@ -62,9 +69,11 @@ function keepInside(mask, lat, lng, west, south, east, north) {
 export function distanceSieve(filters) {
     if (!filters.distance) return null;
     const point = { lat: 0.5, lng: 0.5 };
+    const keepInSquare = bboxSieve(bboxAround(filters, filters.distance + DISTANCE_MARGIN_KM));
     return (leaf, mask) => {
         const farthest = leaf.distanceKm(filters) + leaf.radiusKm;
         if (farthest < filters.distance - DISTANCE_MARGIN_KM) return true;
+        if (!keepInSquare(leaf, mask)) return false;
         let left = 0;
         for (let word = 0; word < MASK_WORDS; word++) {
             for (let bits = mask[word]; bits !== 0; bits &= bits - 1) {
@@ -150,6 +159,7 @@ function keepWithEvery(mask, leaf, ranges, searchesNames) {
 
 /** The indexed form of the domain's `matchesWords`. */
 export function wordsSieve({ q }) {
+    if (!q) return null;
     const terms = searchTerms(q).map((term) => term.map((needles) => needles.map(wordRange)));
     if (terms.length === 0) return null;
     return (leaf, mask) =>
