@@ -1,12 +1,13 @@
 import { existsSync, readdirSync } from 'node:fs';
+import { constants as zlib } from 'node:zlib';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import manifest from '../../package.json' with { type: 'json' };
 import { openCatalog } from './features/catalog/index.js';
+import { addApiHeaders } from './platform/apiHeaders.js';
 import { guardRoutes } from './platform/authGuard.js';
 import { openContext } from './platform/context.js';
 import { notFound, replyWithFailure } from './platform/errors.js';
@@ -17,13 +18,17 @@ import { serveWebApp } from './platform/webApp.js';
 const FEATURES = new URL('./features/', import.meta.url);
 const MAX_BODY_BYTES = 128 * 1024;
 
-const API_POLICY = {
-    useDefaults: false,
-    directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
+const COMPRESSION = {
+    globalDecompression: false,
+    // An answer this small compresses in less time than setting up a stream for it takes.
+    syncThreshold: 32 * 1024,
+    // Most answers are a few kilobytes. These settings halve their cost, for a few more bytes.
+    zlibOptions: { level: 3, windowBits: 13, memLevel: 5, chunkSize: 2048 },
+    brotliOptions: {
+        chunkSize: 2048,
+        params: { [zlib.BROTLI_PARAM_QUALITY]: 2, [zlib.BROTLI_PARAM_LGWIN]: 16 },
+    },
 };
-
-// An answer this small compresses in less time than setting up a stream for it takes.
-const COMPRESSION = { globalDecompression: false, syncThreshold: 32 * 1024 };
 
 const OPEN_API = {
     info: { title: 'Expert Market', version: manifest.version },
@@ -42,7 +47,7 @@ async function importPlugins() {
 }
 
 async function serveApi(api, ctx) {
-    await api.register(helmet, { contentSecurityPolicy: API_POLICY });
+    addApiHeaders(api);
     await api.register(compress, COMPRESSION);
     guardRoutes(api, ctx);
     api.setNotFoundHandler(() => Promise.reject(notFound()));

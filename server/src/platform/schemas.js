@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { parseOrRefuse } from '@expert-market/domain/fields';
+import * as z from 'zod';
 
 function validateWith({ schema }) {
+    const compiled = z.compile(schema);
     return (value) => {
         try {
-            return { value: parseOrRefuse(schema, value) };
+            return { value: parseOrRefuse(compiled, value) };
         } catch (error) {
             return { error };
         }
