@@ -35,9 +35,8 @@ export class Watch {
         return toMapAnswer(this.markers);
     }
 
-    /** Whether a record is among the matches, be it a pin or inside a cluster. */
+    /** Whether someone on the map is among the matches, be it a pin or inside a cluster. */
     shows(expert) {
-        if (!expert || expert.lat === null) return false;
         return (
             bboxContains(this.bbox, expert.lat, expert.lng) &&
             !isBlocked(this.search, expert.id) &&

@@ -1,4 +1,5 @@
 import { describeFailure } from '../../platform/errors.js';
+import { WatchesByPlace } from './watchesByPlace.js';
 
 /** The longest that one turn of the event loop spends on updates. */
 const TURN_MS = 8;
@@ -14,6 +15,7 @@ const isBackedUp = (socket) => socket.conn.writeBuffer.length > 0;
 /** This server's map watches, one a socket: finds those that a change touches, and updates them. */
 export function createWatches({ realtime, log }) {
     const watches = new Map();
+    const byPlace = new WatchesByPlace();
     const due = new Set();
     let isSending = false;
 
@@ -69,20 +71,26 @@ export function createWatches({ realtime, log }) {
         if (watch.followViewer()) markStale(watch);
     }
 
-    realtime.io.on('connection', (socket) => socket.on('disconnect', () => watches.delete(socket)));
+    function stop(socket) {
+        if (watches.has(socket)) byPlace.delete(watches.get(socket));
+        watches.delete(socket);
+    }
+
+    realtime.io.on('connection', (socket) => socket.on('disconnect', () => stop(socket)));
 
     return {
         start(watch) {
-            if (watch.socket.connected) watches.set(watch.socket, watch);
+            stop(watch.socket);
+            if (!watch.socket.connected) return;
+            watches.set(watch.socket, watch);
+            byPlace.add(watch);
         },
-        stop(socket) {
-            watches.delete(socket);
-        },
+        stop,
         expertsChanged(changes) {
-            for (const watch of watches.values()) {
-                if (watch.isStale) continue;
-                for (const { before, after } of changes) {
-                    if (watch.shows(before) || watch.shows(after)) markStale(watch);
+            for (const expert of changes.flatMap(({ before, after }) => [before, after])) {
+                if (!expert || expert.lat === null) continue;
+                for (const watch of byPlace.near(expert.lng)) {
+                    if (!watch.isStale && watch.shows(expert)) markStale(watch);
                 }
             }
         },
