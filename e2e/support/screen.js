@@ -100,7 +100,7 @@ export async function screenFaults(page) {
         ...texts.flatMap(({ text, isCutOff, isShortened, splitsWord }) => [
             isCutOff && `cut off: ${text}`,
             own.has(text) && isShortened && `shortened: ${text}`,
-            own.has(text) && splitsWord && `broken inside a word: ${text}`,
+            own.has(text) && !isShortened && splitsWord && `broken inside a word: ${text}`,
         ]),
         ...controls.flatMap(({ name, html, size, isCutOff }) => [
             !name.trim() && `no label: ${html}`,
