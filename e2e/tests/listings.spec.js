@@ -28,7 +28,7 @@ test('acceptance 5: applying tells the poster, shows as submitted, and works onc
 }) => {
     const [poster, seeker] = await signUpPair(server);
     const posting = await open(poster, { path: '/boards?board=jobsLocal' });
-    await button(posting, 'Post a job').first().click();
+    await button(posting, 'Post a job').click();
     await textbox(posting, 'Title').fill('Rewire a shop');
     await textbox(posting, 'Description').fill('Two rooms and a meter board.');
     await radio(posting, 'Trades').click();
@@ -72,7 +72,7 @@ test('acceptance 6: shortlisting reaches the applicant as a push and a new state
     const job = await postJob(poster);
     const application = await applyTo(seeker, job);
     const page = await open(seeker, { path: '/applications' });
-    await expect(group(page, job.title)).toContainText('Submitted');
+    await expect(listing(page, job.title)).toContainText('Submitted');
 
     const deciding = await open(poster, { path: '/jobs/mine' });
     await listing(deciding, job.title).click();
@@ -99,7 +99,7 @@ test('acceptance 6: shortlisting reaches the applicant as a push and a new state
     await button(dialog(deciding), 'Delete').click();
     await expect(tab(deciding, 'Boards')).toBeVisible();
     await page.goto('/applications');
-    await expect(group(page, job.title)).toContainText('Job removed');
+    await expect(listing(page, job.title)).toContainText('Job removed');
 });
 
 test('acceptance 11: Experts Global lists an expert in another country', async ({
@@ -151,6 +151,14 @@ test('an item is posted with photos, found, asked about, then hidden', async ({ 
         64,
     );
     await expectAccessible(buyer);
+    await button(buyer, 'Open photo').click();
+    const enlarged = dialog(buyer).getByRole('img', { name: 'Photo 2 of 2' });
+    const widthShown = async () => (await enlarged.boundingBox()).width;
+    await expect(async () => {
+        await buyer.mouse.dblclick(200, 400, { delay: 30 });
+        await expect.poll(widthShown, { timeout: 3000 }).toBeGreaterThan(900);
+    }).toPass();
+    await button(buyer, 'Close').click();
     await button(buyer, 'Message seller').click();
     await expect(buyer).toHaveURL(/\/conversations\//);
 
@@ -185,6 +193,10 @@ test('boards are filtered, and what was read stays readable offline', async ({ s
     await expect(shown(page, 'You are offline')).toBeVisible();
     await listing(page, 'Review a lease').click();
     await expect(button(page, 'Apply')).toBeDisabled();
+    await button(page, 'Back').click();
+    // This one was never opened, so the board's copy is all that there is.
+    await listing(page, 'Rewire a shop').click();
+    await expect(shown(page, 'Two rooms and a new meter board.')).toBeVisible();
     await button(page, 'Back').click();
     await tab(page, 'Showcase').click();
     await expect(button(page, 'Try again')).toBeVisible();

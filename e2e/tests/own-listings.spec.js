@@ -1,11 +1,23 @@
 import { applyTo, postItem, postJob } from '../../server/src/testing/listings.js';
 import { uploadDocument } from '../../server/src/testing/media.js';
-import { button, shown, textbox } from '../support/controls.js';
+import { button, shown, textbox, toggle } from '../support/controls.js';
 import { expect, test } from '../support/fixtures.js';
 
-for (const { noun, post, path, closed } of [
-    { noun: 'job', post: postJob, path: '/jobs', closed: 'closed' },
-    { noun: 'item', post: postItem, path: '/showcase', closed: 'hidden' },
+for (const { noun, post, path, listed, closed } of [
+    {
+        noun: 'job',
+        post: postJob,
+        path: '/jobs',
+        listed: 'Open for applications',
+        closed: 'closed',
+    },
+    {
+        noun: 'item',
+        post: postItem,
+        path: '/showcase',
+        listed: 'Shown in the Showcase',
+        closed: 'hidden',
+    },
 ]) {
     test(`an owner edits, unlists and deletes their ${noun}`, async ({ server, open }) => {
         const owner = await server.signUp();
@@ -19,7 +31,7 @@ for (const { noun, post, path, closed } of [
         await expect(shown(page, 'A better title').first()).toBeVisible();
 
         await button(page, `Edit ${noun}`).click();
-        await page.getByRole('switch').last().click();
+        await toggle(page, listed).click();
         await expect.poll(async () => (await owner.get(`${path}/${id}`)).state).toBe(closed);
         await button(page, `Delete ${noun}`).click();
         await button(page, 'Delete').click();
@@ -38,8 +50,9 @@ test('a poster opens an attachment, and its applicant withdraws', async ({ serve
     await button(desk, 'document.pdf').click();
     expect((await download).suggestedFilename()).toBe('document.pdf');
 
-    const page = await open(applicant, { path: '/me' });
+    const page = await open(applicant, { path: '/boards?board=jobsLocal' });
     await button(page, 'My applications').click();
+    await button(page, `${job.title}, Submitted`).click();
     await button(page, 'Withdraw').click();
     await button(page.getByRole('dialog'), 'Withdraw').click();
     await expect

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { fetchApplication, fetchItem, fetchJob } from '../api/listings';
-import { refreshQueries, updateQuery } from '../stores/queryClient';
+import { queryClient, refreshQueries, updateQuery } from '../stores/queryClient';
 import { useUser } from '../stores/session';
 import { useSocketEvent } from './useSocketEvent';
 
@@ -15,6 +15,19 @@ function useRouteRecord(kind, fetchRecord) {
 export const useRouteJob = () => useRouteRecord('jobs', fetchJob);
 export const useRouteItem = () => useRouteRecord('showcase', fetchItem);
 export const useRouteApplication = () => useRouteRecord('applications', fetchApplication);
+
+const findOnBoards = (id) =>
+    queryClient
+        .getQueriesData({ queryKey: ['boards'] })
+        .flatMap(([, list]) => list?.pages ?? [])
+        .flatMap(({ items }) => items)
+        .find((listing) => listing.id === id);
+
+/** Stands a board's copy in for a job or an item that has not loaded. It is for reading only. */
+export function useBoardCopy({ data, error, refetch, isPending }) {
+    const { id } = useLocalSearchParams();
+    return { data: data ?? findOnBoards(id), error, refetch, isPending };
+}
 
 /** After a write to "jobs" or "showcase": shows the saved record, if any, and renews the lists. */
 export function noteListingChange(kind, saved) {

@@ -14,7 +14,8 @@ export default {
             uploading: 'Uploading, {{percent}}%',
             retry: 'Upload again',
             playVideo: 'Play video',
-            videoFailed: 'The video did not load. Try again.',
+            videoFailed: 'The video did not load, or this device cannot play it. Try again.',
+            openPhoto: 'Open photo',
         },
         errors: {
             PHOTO_TOO_LARGE: 'A photo can be at most 10 MB.',
@@ -50,7 +51,8 @@ export default {
             uploading: 'Envoi en cours, {{percent}} %',
             retry: 'Renvoyer le fichier',
             playVideo: 'Lire la vidéo',
-            videoFailed: 'La vidéo n’a pas chargé. Réessayez.',
+            videoFailed: 'La vidéo n’a pas chargé, ou cet appareil ne peut pas la lire. Réessayez.',
+            openPhoto: 'Ouvrir la photo',
         },
         errors: {
             PHOTO_TOO_LARGE: 'Une photo ne peut pas dépasser 10 Mo.',
@@ -87,7 +89,8 @@ export default {
             uploading: 'Inapakia, {{percent}}%',
             retry: 'Pakia tena',
             playVideo: 'Cheza video',
-            videoFailed: 'Video haikupakia. Jaribu tena.',
+            videoFailed: 'Video haikupakia, au kifaa hiki hakiwezi kuicheza. Jaribu tena.',
+            openPhoto: 'Fungua picha',
         },
         errors: {
             PHOTO_TOO_LARGE: 'Picha isizidi MB 10.',

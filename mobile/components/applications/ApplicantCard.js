@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { MessageButton } from '../chat/MessageButton';
 import { PersonLink } from '../listings/PersonLink';
-import { Button, Card, Fill, Row } from '../ui';
+import { Button, Card, Row } from '../ui';
 import { CoverNote } from './CoverNote';
 import { StateTag } from './StateTag';
+import { styles } from './styles/ApplicantCard.styles';
 
 /** An application as the job's poster sees it. */
 export function ApplicantCard({ application, onDecide }) {
@@ -13,38 +14,31 @@ export function ApplicantCard({ application, onDecide }) {
     const { applicantId, applicantName, jobId, state } = application;
     return (
         <Card role="group" aria-label={applicantName ?? t('person.deleted')}>
-            <Row>
-                <Fill>
-                    <PersonLink
-                        id={applicantId}
-                        name={applicantName}
-                        photoUrl={application.applicantPhotoUrl}
-                        caption={format.age(application.createdAt)}
-                    />
-                </Fill>
-                <StateTag state={state} />
-            </Row>
+            <PersonLink
+                id={applicantId}
+                name={applicantName}
+                photoUrl={application.applicantPhotoUrl}
+                caption={format.age(application.createdAt)}
+            />
+            <StateTag state={state} />
             <CoverNote application={application} />
             {applicantName !== null && (
-                <Row>
+                <Row wraps>
                     {state !== 'withdrawn' && (
-                        <Fill>
-                            <Button
-                                variant="secondary"
-                                label={t('applications.decide')}
-                                onPress={() => onDecide(application)}
-                            />
-                        </Fill>
-                    )}
-                    <Fill>
-                        <MessageButton
-                            variant="tinted"
-                            userId={applicantId}
-                            contextType="job"
-                            contextId={jobId}
-                            label={t('listings.message')}
+                        <Button
+                            variant="secondary"
+                            label={t('applications.decide')}
+                            style={styles.action}
+                            onPress={() => onDecide(application)}
                         />
-                    </Fill>
+                    )}
+                    <MessageButton
+                        variant="tinted"
+                        userId={applicantId}
+                        contextType="job"
+                        contextId={jobId}
+                        style={styles.action}
+                    />
                 </Row>
             )}
         </Card>

@@ -75,18 +75,26 @@ export function ApplicantsScreen() {
 
     return (
         <Screen title={t('applications.applicants')}>
-            <ChoiceChips
-                asTabs
-                label={t('applications.decide')}
-                options={filters}
-                value={filter}
-                onChange={setFilter}
-                style={styles.filters}
-            />
+            {total > 0 && (
+                <ChoiceChips
+                    asTabs
+                    label={t('applications.applicants')}
+                    options={filters}
+                    value={filter}
+                    onChange={setFilter}
+                    style={styles.filters}
+                />
+            )}
             <PagedList
                 key={filter}
                 query={shown}
-                header={jobTitle ? <Text variant="label">{jobTitle}</Text> : null}
+                header={
+                    jobTitle ? (
+                        <Text variant="label" numberOfLines={2}>
+                            {jobTitle}
+                        </Text>
+                    ) : null
+                }
                 empty={{ icon: 'people', ...empty }}
                 renderItem={(item) => <ApplicantCard application={item} onDecide={setDeciding} />}
             />

@@ -1,5 +1,6 @@
 import { newApplication } from '@expert-market/domain/jobs';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { applyToJob } from '../../api/listings';
 import { refreshApplications, useRouteJob } from '../../hooks/useListings';
 import { useSaveForm } from '../../hooks/useSaveForm';
@@ -9,7 +10,7 @@ import { goBack } from '../../utils/navigation';
 import { FormScreen, TextField } from '../form';
 import { RecordScreen } from '../listings/RecordScreen';
 import { DocumentField } from '../media';
-import { Card, Text } from '../ui';
+import { Text } from '../ui';
 
 function ApplyForm({ job }) {
     const { t } = useTranslation();
@@ -27,10 +28,12 @@ function ApplyForm({ job }) {
 
     return (
         <FormScreen title={t('jobs.apply')} submitLabel={t('applications.send')} form={form}>
-            <Card>
-                <Text variant="heading">{job.title}</Text>
-                <Text>{job.posterName}</Text>
-            </Card>
+            <View>
+                <Text variant="heading" numberOfLines={2}>
+                    {job.title}
+                </Text>
+                <Text numberOfLines={1}>{job.posterName}</Text>
+            </View>
             <TextField
                 multiline
                 form={form}

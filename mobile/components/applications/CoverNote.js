@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { DocumentLink } from '../media';
-import { Text } from '../ui';
+import { ExpandableText } from '../ui';
 
 export function CoverNote({ application: { note, attachmentUrl, attachmentName } }) {
     const { t } = useTranslation();
     return (
         <>
-            {note ? <Text selectable>{note}</Text> : null}
+            <ExpandableText>{note}</ExpandableText>
             {attachmentUrl && (
                 <DocumentLink
                     url={attachmentUrl}

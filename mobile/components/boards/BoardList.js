@@ -7,6 +7,7 @@ import { hasActiveFilters } from '../../utils/filters/draft';
 import { WaysOut } from '../filters';
 import { EmptyState, Loaded, PagedList } from '../ui';
 import { BOARDS } from './boards';
+import { BoardShortcuts } from './BoardShortcuts';
 
 function NothingFound({ board, filters, onChange }) {
     const { t } = useTranslation();
@@ -22,19 +23,23 @@ function NothingFound({ board, filters, onChange }) {
     }
     const { icon, kind } = BOARDS[board];
     const post = kind && { label: t(`${kind}.post`), onPress: () => router.push(`/${kind}/new`) };
+    const lookFurther = {
+        label: t('boards.lookFurther'),
+        onPress: () => router.setParams({ board: 'jobsGlobal' }),
+    };
     return (
         <EmptyState
             icon={icon}
             title={t('waysOut.title')}
             hint={t(`boards.empty.${board}`)}
-            action={post}
+            action={board === 'jobsLocal' ? lookFurther : post}
         />
     );
 }
 
 /** `filters` includes the search words, here and in what `onChange` is given. */
 export function BoardList({ board, filters, onChange }) {
-    const { layout, draw } = BOARDS[board];
+    const { layout, draw, shortcuts } = BOARDS[board];
     const criteria = toQuery(filters);
     // Searches are many and short-lived, and would push the boards themselves out of the cache.
     const query = usePagedQuery(['boards', board, criteria], boardPages(board, filters), {
@@ -45,6 +50,7 @@ export function BoardList({ board, filters, onChange }) {
         <PagedList
             key={JSON.stringify([board, criteria])}
             query={query}
+            header={shortcuts && <BoardShortcuts shortcuts={shortcuts} />}
             renderItem={(listing) => draw(listing, filters.currency)}
             ListEmptyComponent={<Loaded query={query}>{nothing}</Loaded>}
             {...layout}

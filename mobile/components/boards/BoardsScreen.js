@@ -6,33 +6,24 @@ import { View } from 'react-native';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useIsOffline } from '../../stores/connection';
 import { FilterButton, FilterChips, FilterSheet } from '../filters';
-import { Fill, IconButton, Row, SearchInput, TabScreen } from '../ui';
+import { Fill, IconButton, Row, SearchInput, Segments, TabScreen } from '../ui';
 import { BoardList } from './BoardList';
 import { BOARDS } from './boards';
-import { BoardTabs } from './BoardTabs';
 import { styles } from './styles/BoardsScreen.styles';
 
 const NAMES = Object.keys(BOARDS);
 
-function OwnListings({ kind }) {
+function PostButton({ kind }) {
     const { t } = useTranslation();
     const isOffline = useIsOffline();
     return (
-        <>
-            <IconButton
-                variant="onDark"
-                icon="folder-open-outline"
-                label={t(`${kind}.mine`)}
-                onPress={() => router.push(`/${kind}/mine`)}
-            />
-            <IconButton
-                variant="primary"
-                icon="add"
-                label={t(`${kind}.post`)}
-                disabled={isOffline}
-                onPress={() => router.push(`/${kind}/new`)}
-            />
-        </>
+        <IconButton
+            variant="primary"
+            icon="add"
+            label={t(`${kind}.post`)}
+            disabled={isOffline}
+            onPress={() => router.push(`/${kind}/new`)}
+        />
     );
 }
 
@@ -54,7 +45,7 @@ export function BoardsScreen() {
     }
 
     return (
-        <TabScreen title={t('tabs.boards')} actions={kind && <OwnListings kind={kind} />}>
+        <TabScreen title={t('tabs.boards')} actions={kind && <PostButton kind={kind} />}>
             <View style={styles.controls}>
                 <Row>
                     <Fill>
@@ -67,8 +58,10 @@ export function BoardsScreen() {
                     </Fill>
                     <FilterButton filters={filters} onPress={() => setFiltering(true)} />
                 </Row>
-                <BoardTabs
-                    names={NAMES}
+                <Segments
+                    label={t('tabs.boards')}
+                    options={NAMES.map((value) => ({ value, label: t(`boards.${value}`) }))}
+                    style={styles.tabs}
                     value={board}
                     onChange={(name) => router.setParams({ board: name })}
                 />

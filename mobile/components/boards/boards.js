@@ -6,6 +6,10 @@ import { ItemTile, TILE_GRID } from '../showcase/ItemTile';
 const jobs = {
     icon: 'briefcase',
     kind: 'jobs',
+    shortcuts: [
+        { icon: 'paper-plane', words: 'applications.mine', path: '/applications' },
+        { icon: 'briefcase', words: 'jobs.mine', path: '/jobs/mine' },
+    ],
     draw: (job, currency) => <JobCard job={job} currency={currency} />,
 };
 
@@ -26,6 +30,7 @@ export const BOARDS = {
     showcase: {
         icon: 'pricetags',
         kind: 'showcase',
+        shortcuts: [{ icon: 'pricetags', words: 'showcase.mine', path: '/showcase/mine' }],
         layout: TILE_GRID,
         draw: (item, currency) => <ItemTile item={item} currency={currency} />,
     },

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { useCategories } from '../../hooks/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { Fact } from '../listings/Fact';
-import { Card, Fill, Price, Row, Tag, Text } from '../ui';
+import { Card, Price, Row, Tag, Text } from '../ui';
+import { styles } from './styles/JobCard.styles';
 
 export function JobTags({ job }) {
     const { t } = useTranslation();
@@ -36,6 +37,7 @@ export function JobCard({ job, currency }) {
     const closed = job.state === 'closed' && t('jobs.states.closed');
     return (
         <Card
+            style={styles.card}
             label={[job.title, closed, byline, place, pay].filter(Boolean).join(', ')}
             onPress={() => router.push(`/jobs/${job.id}`)}
         >
@@ -46,16 +48,18 @@ export function JobCard({ job, currency }) {
                 <Text numberOfLines={1}>{byline}</Text>
             </View>
             <JobTags job={job} />
-            <Fact
-                icon="location-outline"
-                variant="caption"
-                parts={[place, job.distanceKm >= 1 && format.distance(job.distanceKm)]}
-            />
-            <Row wraps>
+            <View style={styles.terms}>
                 <Pay job={job} shownIn={currency} />
-                <Fill />
-                <Text variant="caption">{format.age(job.createdAt)}</Text>
-            </Row>
+                <Fact
+                    icon="location-outline"
+                    variant="caption"
+                    parts={[
+                        place,
+                        job.distanceKm >= 1 && format.distance(job.distanceKm),
+                        format.age(job.createdAt),
+                    ]}
+                />
+            </View>
         </Card>
     );
 }

@@ -1,5 +1,6 @@
 import { JOB_SCOPES, newJob } from '@expert-market/domain/jobs';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import {
     AmountField,
@@ -18,9 +19,14 @@ import { DateInput } from './DateInput';
 function DeadlineField({ form }) {
     const { t } = useTranslation();
     const { value, onChange, problem } = useField(form, 'deadline');
+    const format = useFormat();
     const label = t('jobs.deadline');
+    // In words, since a browser orders day and month by its own language, not the app's.
+    const hint = value
+        ? t('jobs.deadlineChosen', { date: format.date(value) })
+        : t('jobs.deadlineHint');
     return (
-        <Labelled label={label} hint={t('jobs.deadlineHint')} problem={problem}>
+        <Labelled label={label} hint={hint} problem={problem}>
             <DateInput label={label} value={value} onChange={onChange} />
         </Labelled>
     );

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
-import { useRouteJob } from '../../hooks/useListings';
+import { useBoardCopy, useRouteJob } from '../../hooks/useListings';
 import { useIsOffline } from '../../stores/connection';
 import { useUser } from '../../stores/session';
+import { goBack } from '../../utils/navigation';
 import { STATE_TONES } from '../applications/StateTag';
 import { MessageButton } from '../chat/MessageButton';
 import { Fact } from '../listings/Fact';
@@ -13,38 +14,43 @@ import { ReportButton } from '../safety/ReportButton';
 import { Button, Card, Content, IconButton, Notice, Screen, Section, Text } from '../ui';
 import { JobTags, Pay } from './JobCard';
 
-function NextStep({ job, isOwn }) {
+function NextStep({ job, isOwn, isLoading }) {
     const { t } = useTranslation();
     const isOffline = useIsOffline();
-    const { id, myApplication, applicationCount: count } = job;
+    const { id, myApplication, applicationCount: total } = job;
     const open = (path) => () => router.push(path);
     if (isOwn) {
-        const label = t('jobs.applicants', { total: count });
+        const label =
+            total === undefined ? t('applications.applicants') : t('jobs.applicants', { total });
         return <Button icon="people" label={label} onPress={open(`/jobs/${id}/applicants`)} />;
     }
     if (myApplication) {
-        const state = t(`applications.states.${myApplication.state}`);
         return (
-            <>
-                <Notice
-                    tone={STATE_TONES[myApplication.state]}
-                    message={t('jobs.applied', { state })}
-                />
-                <Button
-                    variant="tinted"
-                    label={t('jobs.seeApplication')}
-                    onPress={open(`/applications/${myApplication.id}`)}
-                />
-            </>
+            <Button
+                variant="tinted"
+                label={t('jobs.seeApplication')}
+                onPress={open(`/applications/${myApplication.id}`)}
+            />
         );
     }
     if (job.state === 'closed') return <Notice tone="neutral" message={t('errors.JOB_CLOSED')} />;
     return (
-        <Button label={t('jobs.apply')} disabled={isOffline} onPress={open(`/jobs/${id}/apply`)} />
+        <Button
+            label={t('jobs.apply')}
+            disabled={isOffline}
+            isBusy={isLoading}
+            onPress={open(`/jobs/${id}/apply`)}
+        />
     );
 }
 
-function JobPage({ job }) {
+function Applied({ state }) {
+    const { t } = useTranslation();
+    const message = t('jobs.applied', { state: t(`applications.states.${state}`) });
+    return <Notice tone={STATE_TONES[state]} message={message} />;
+}
+
+function JobPage({ job, isLoading }) {
     const { t } = useTranslation();
     const format = useFormat();
     const { id, posterId, posterName, deadline } = job;
@@ -57,15 +63,22 @@ function JobPage({ job }) {
             onPress={() => router.push(`/jobs/${id}/edit`)}
         />
     ) : (
-        <ReportButton targetType="job" targetId={id} ownerId={posterId} ownerName={posterName} />
+        <ReportButton
+            targetType="job"
+            targetId={id}
+            ownerId={posterId}
+            ownerName={posterName}
+            onBlocked={goBack}
+        />
     );
     return (
         <Screen
             title={t('jobs.one')}
             actions={action}
-            footer={<NextStep job={job} isOwn={isOwn} />}
+            footer={<NextStep job={job} isOwn={isOwn} isLoading={isLoading} />}
         >
             <Content>
+                {job.myApplication && <Applied state={job.myApplication.state} />}
                 <Card>
                     <Text variant="title" role="heading" aria-level={2}>
                         {job.title}
@@ -94,7 +107,6 @@ function JobPage({ job }) {
                             userId={posterId}
                             contextType="job"
                             contextId={id}
-                            label={t('listings.message')}
                         />
                     )}
                 </Card>
@@ -106,9 +118,10 @@ function JobPage({ job }) {
 
 export function JobScreen() {
     const { t } = useTranslation();
+    const query = useBoardCopy(useRouteJob());
     return (
-        <RecordScreen title={t('jobs.one')} query={useRouteJob()}>
-            {(job) => <JobPage job={job} />}
+        <RecordScreen title={t('jobs.one')} query={query}>
+            {(job) => <JobPage job={job} isLoading={query.isPending} />}
         </RecordScreen>
     );
 }

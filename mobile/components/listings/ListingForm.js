@@ -5,14 +5,29 @@ import { useAction } from '../../hooks/useAction';
 import { noteListingChange } from '../../hooks/useListings';
 import { confirm, showToast } from '../../stores/feedback';
 import { FormScreen } from '../form';
-import { Menu, MenuRow, SwitchRow, isGone } from '../ui';
+import { Button, Menu, SwitchRow, isGone } from '../ui';
 
 export const valuesFor = (schema, listing) =>
     Object.fromEntries(Object.keys(schema.shape).map((name) => [name, listing[name] ?? null]));
 
-function OwnerActions({ kind, isListed, setListed, remove, onDeleted }) {
+function ListedSwitch({ kind, isListed, setListed }) {
     const { t } = useTranslation();
     const [switchTo, isSwitching] = useAction(setListed, (saved) => noteListingChange(kind, saved));
+    return (
+        <Menu>
+            <SwitchRow
+                label={t(`${kind}.listed`)}
+                hint={t(`${kind}.listedHint`)}
+                value={isListed}
+                isBusy={isSwitching}
+                onChange={switchTo}
+            />
+        </Menu>
+    );
+}
+
+function DeleteButton({ kind, remove, onDeleted }) {
+    const { t } = useTranslation();
     // If the reply to an earlier try was lost, the listing is already gone.
     const removeOnce = () => remove().catch((error) => isGone(error) || Promise.reject(error));
     const [runDelete, isDeleting] = useAction(removeOnce, () => {
@@ -32,24 +47,13 @@ function OwnerActions({ kind, isListed, setListed, remove, onDeleted }) {
     }
 
     return (
-        <Menu>
-            <SwitchRow
-                icon="eye"
-                label={t(`${kind}.listed`)}
-                hint={t(`${kind}.listedHint`)}
-                value={isListed}
-                disabled={isSwitching}
-                onChange={switchTo}
-            />
-            <MenuRow
-                isDestructive
-                icon="trash"
-                label={t(`${kind}.delete`)}
-                trailing={null}
-                disabled={isDeleting}
-                onPress={askToDelete}
-            />
-        </Menu>
+        <Button
+            variant="dangerTinted"
+            icon="trash"
+            label={t(`${kind}.delete`)}
+            isBusy={isDeleting}
+            onPress={askToDelete}
+        />
     );
 }
 
@@ -63,8 +67,9 @@ export function ListingForm({ form, ownerActions, children, ...screen }) {
 
     return (
         <FormScreen form={{ ...form, isDirty: form.isDirty && !isDeleted }} {...screen}>
+            {ownerActions && <ListedSwitch {...ownerActions} />}
             {children}
-            {ownerActions && <OwnerActions {...ownerActions} onDeleted={() => setDeleted(true)} />}
+            {ownerActions && <DeleteButton {...ownerActions} onDeleted={() => setDeleted(true)} />}
         </FormScreen>
     );
 }

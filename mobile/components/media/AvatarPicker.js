@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUploads } from '../../hooks/useUploads';
 import { pickPhotos } from '../../services/media';
-import { Avatar, IconButton } from '../ui';
+import { Avatar, Fill, IconButton, Row } from '../ui';
 import { PhotoSourceButtons } from './PhotoSourceButtons';
 import { styles } from './styles/AvatarPicker.styles';
 import { UploadRows } from './UploadRows';
@@ -13,24 +13,25 @@ export function AvatarPicker({ name, photoUrl, onChange, onBusyChange }) {
     const sending = useUploads({ purpose: 'avatar', onUploaded: onChange, onBusyChange });
     return (
         <View style={styles.picker}>
-            <View>
-                <Avatar name={name?.trim()} url={photoUrl} size={100} />
+            <Row gap="md">
+                <Avatar name={name?.trim()} url={photoUrl} size={72} />
+                <Fill style={styles.sources}>
+                    <PhotoSourceButtons
+                        variant="link"
+                        disabled={sending.uploads.length > 0}
+                        onChoose={(source) => sending.sendPicked(pickPhotos({ source }))}
+                    />
+                </Fill>
                 {photoUrl ? (
                     <IconButton
                         icon="trash-outline"
-                        variant="floating"
+                        variant="filled"
                         label={t('media.removePhoto')}
-                        style={styles.remove}
                         onPress={() => onChange(null)}
                     />
                 ) : null}
-            </View>
+            </Row>
             <UploadRows sending={sending} />
-            {sending.uploads.length === 0 && (
-                <PhotoSourceButtons
-                    onChoose={(source) => sending.sendPicked(pickPhotos({ source }))}
-                />
-            )}
         </View>
     );
 }

@@ -28,11 +28,12 @@ export function PhotosField({ label, hint, purpose, max, value, onChange, error,
                     {value.map((photo, index) => {
                         const name = t('media.photoNumber', { number: index + 1 });
                         return (
-                            <View key={photo.id}>
+                            <View key={photo.id} style={max === 1 ? styles.only : styles.tile}>
                                 <Photo
                                     url={photo.thumbnailUrl ?? photo.url}
                                     label={name}
-                                    style={styles.tile}
+                                    contentFit={max === 1 ? 'contain' : 'cover'}
+                                    style={styles.photo}
                                 />
                                 <IconButton
                                     icon="close"
@@ -50,9 +51,15 @@ export function PhotosField({ label, hint, purpose, max, value, onChange, error,
             )}
             <UploadRows sending={sending} />
             {room > 0 && (
-                <PhotoSourceButtons
-                    onChoose={(source) => sending.sendPicked(pickPhotos({ source, limit: room }))}
-                />
+                <Row wraps>
+                    <PhotoSourceButtons
+                        variant="tinted"
+                        style={styles.source}
+                        onChoose={(source) =>
+                            sending.sendPicked(pickPhotos({ source, limit: room }))
+                        }
+                    />
+                </Row>
             )}
         </Labelled>
     );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isPassing } from '../../api/http';
 import { describeError } from '../../utils/describeError';
-import { Fill, IconButton, Photo, Row, Text } from '../ui';
+import { Button, Fill, IconButton, Photo, Row, Text } from '../ui';
 import { styles } from './styles/UploadRows.styles';
 
 /** One entry of `useUploads`: its progress, or why it failed and a way to try again. */
@@ -10,38 +10,45 @@ function UploadRow({ upload: { file, progress = 0, error }, onRetry, onRemove })
     const { t } = useTranslation();
     const percent = Math.round(progress * 100);
     return (
-        <Row style={[styles.upload, error && styles.failed]}>
-            {file.kind === 'photo' && <Photo url={file.uri} style={styles.preview} />}
-            <Fill style={styles.words}>
-                <Text
-                    variant="caption"
-                    color={error ? 'dangerInk' : 'body'}
-                    role={error ? 'alert' : undefined}
-                >
-                    {error ? describeError(error) : t('media.uploading', { percent })}
-                </Text>
-                {!error && (
-                    <View
-                        role="progressbar"
-                        aria-label={file.name}
-                        aria-valuemin={0}
-                        aria-valuemax={100}
-                        aria-valuenow={percent}
-                        style={styles.track}
+        <View style={[styles.upload, error && styles.failed]}>
+            <Row>
+                {file.kind === 'photo' && <Photo url={file.uri} style={styles.preview} />}
+                <Fill style={styles.words}>
+                    <Text
+                        variant="caption"
+                        color={error ? 'dangerInk' : 'body'}
+                        role={error ? 'alert' : undefined}
                     >
-                        <View style={[styles.bar, { width: `${percent}%` }]} />
-                    </View>
-                )}
-            </Fill>
+                        {error ? describeError(error) : t('media.uploading', { percent })}
+                    </Text>
+                    {!error && (
+                        <View
+                            role="progressbar"
+                            aria-label={file.name}
+                            aria-valuemin={0}
+                            aria-valuemax={100}
+                            aria-valuenow={percent}
+                            style={styles.track}
+                        >
+                            <View style={[styles.bar, { width: `${percent}%` }]} />
+                        </View>
+                    )}
+                </Fill>
+                <IconButton
+                    icon="close"
+                    label={t('actions.remove', { name: file.name })}
+                    onPress={() => onRemove(file)}
+                />
+            </Row>
             {error && isPassing(error) && (
-                <IconButton icon="refresh" label={t('media.retry')} onPress={() => onRetry(file)} />
+                <Button
+                    variant="secondary"
+                    icon="refresh"
+                    label={t('media.retry')}
+                    onPress={() => onRetry(file)}
+                />
             )}
-            <IconButton
-                icon="close"
-                label={t('actions.remove', { name: file.name })}
-                onPress={() => onRemove(file)}
-            />
-        </Row>
+        </View>
     );
 }
 

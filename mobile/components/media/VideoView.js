@@ -4,15 +4,16 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMediaSource } from '../../hooks/useMediaSource';
+import { clockOf } from '../../utils/chat/words';
 import { Icon, Text, Touchable } from '../ui';
 import { styles } from './styles/VideoView.styles';
 
-function Cover({ icon, label, onPress }) {
+function Cover({ icon, label, words = label, onPress }) {
     return (
         <Touchable label={label} style={styles.cover} onPress={onPress}>
             <Icon name={icon} size={48} color="white" />
             <Text variant="caption" color="white" style={styles.words}>
-                {label}
+                {words}
             </Text>
         </Touchable>
     );
@@ -39,7 +40,7 @@ function Player({ source, onRetry }) {
 }
 
 /** Loads nothing until it is tapped, so that a long conversation costs no data or decoders. */
-export function VideoView({ url, width, height, style }) {
+export function VideoView({ url, width, height, durationMs, style }) {
     const { t } = useTranslation();
     const source = useMediaSource(url);
     // The source is fixed at the tap: a refreshed token must not restart the video.
@@ -51,7 +52,12 @@ export function VideoView({ url, width, height, style }) {
             {playing ? (
                 <Player key={playing.attempt} source={playing.source} onRetry={play} />
             ) : (
-                <Cover icon="play-circle" label={t('media.playVideo')} onPress={play} />
+                <Cover
+                    icon="play-circle"
+                    label={t('media.playVideo')}
+                    words={durationMs ? clockOf(durationMs) : undefined}
+                    onPress={play}
+                />
             )}
         </View>
     );

@@ -1,7 +1,7 @@
 export { AvatarPicker } from './AvatarPicker';
 export { DocumentField } from './DocumentField';
 export { DocumentLink } from './DocumentLink';
-export { PhotoSourceButtons } from './PhotoSourceButtons';
 export { PhotosField } from './PhotosField';
-export { UploadRows } from './UploadRows';
+export { PhotoStage } from './PhotoStage';
+export { PhotoViewer } from './PhotoViewer';
 export { VideoView } from './VideoView';

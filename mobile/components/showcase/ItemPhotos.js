@@ -1,25 +1,43 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Photo, Row, Touchable } from '../ui';
+import { ScrollView, View } from 'react-native';
+import { PhotoViewer } from '../media';
+import { Photo, Touchable } from '../ui';
 import { styles } from './styles/ItemPhotos.styles';
 
-/** One large photo, and thumbnails to choose it by. Only what is chosen loads in full. */
+/** One large photo, and thumbnails to choose it by. The chosen one loads in full over its thumbnail. */
 export function ItemPhotos({ photos, thumbnails }) {
     const { t } = useTranslation();
     const [chosen, setChosen] = useState(0);
+    const [isOpen, setOpen] = useState(false);
     const shown = Math.min(chosen, photos.length - 1);
     const labelOf = (index) => t('showcase.photoOf', { number: index + 1, total: photos.length });
     return (
         <View style={styles.photos}>
-            <Photo
-                url={photos[shown]}
-                label={labelOf(shown)}
-                contentFit="contain"
-                style={styles.large}
-            />
+            <Touchable label={t('media.openPhoto')} onPress={() => setOpen(true)}>
+                <Photo url={thumbnails[shown]} contentFit="contain" style={styles.large} />
+                <Photo
+                    url={photos[shown]}
+                    label={labelOf(shown)}
+                    contentFit="contain"
+                    style={styles.sharp}
+                />
+            </Touchable>
+            {isOpen && (
+                <PhotoViewer
+                    url={photos[shown]}
+                    thumbnailUrl={thumbnails[shown]}
+                    title={labelOf(shown)}
+                    onClose={() => setOpen(false)}
+                />
+            )}
             {photos.length > 1 && (
-                <Row wraps role="radiogroup" aria-label={t('showcase.photos')}>
+                <ScrollView
+                    horizontal
+                    showsHorizontalScrollIndicator={false}
+                    role="radiogroup"
+                    aria-label={t('showcase.photos')}
+                >
                     {thumbnails.map((url, index) => (
                         <Touchable
                             key={url}
@@ -32,7 +50,7 @@ export function ItemPhotos({ photos, thumbnails }) {
                             <Photo url={url} style={styles.thumbnail} />
                         </Touchable>
                     ))}
-                </Row>
+                </ScrollView>
             )}
         </View>
     );

@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCategories } from '../../hooks/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
-import { useRouteItem } from '../../hooks/useListings';
+import { useBoardCopy, useRouteItem } from '../../hooks/useListings';
 import { useUser } from '../../stores/session';
+import { goBack } from '../../utils/navigation';
 import { MessageButton } from '../chat/MessageButton';
 import { Fact } from '../listings/Fact';
 import { PersonLink } from '../listings/PersonLink';
@@ -19,7 +20,13 @@ function ItemPage({ item }) {
     const { icon, label } = useCategories().categoryOf(item.category);
     const isOwn = ownerId === useUser().id;
     const report = (
-        <ReportButton targetType="item" targetId={id} ownerId={ownerId} ownerName={ownerName} />
+        <ReportButton
+            targetType="item"
+            targetId={id}
+            ownerId={ownerId}
+            ownerName={ownerName}
+            onBlocked={goBack}
+        />
     );
     const footer = isOwn ? (
         <Button
@@ -75,7 +82,7 @@ function ItemPage({ item }) {
 export function ItemScreen() {
     const { t } = useTranslation();
     return (
-        <RecordScreen title={t('boards.showcase')} query={useRouteItem()}>
+        <RecordScreen title={t('boards.showcase')} query={useBoardCopy(useRouteItem())}>
             {(item) => <ItemPage item={item} />}
         </RecordScreen>
     );

@@ -5,6 +5,9 @@ import { useFormat } from '../../hooks/useFormat';
 import { Card, Photo, Price, Tag, Text } from '../ui';
 import { styles } from './styles/ItemTile.styles';
 
+// In a tile on the narrowest phone. A longer price is set in smaller type.
+const FIGURES_THAT_FIT = 13;
+
 /** The props that make a PagedList a grid of tiles. */
 export const TILE_GRID = { numColumns: 2, columnWrapperStyle: styles.columns };
 
@@ -16,7 +19,8 @@ export function ItemTile({ item, currency }) {
         .filter(Boolean)
         .join(' · ');
     const hidden = item.state === 'hidden' && t('showcase.hidden');
-    const spoken = [item.title, hidden, format.priceRange(price, price, item.currency), place];
+    const amount = format.priceRange(price, price, item.currency);
+    const spoken = [item.title, hidden, amount, place];
     return (
         <View style={styles.cell}>
             <Card
@@ -30,7 +34,13 @@ export function ItemTile({ item, currency }) {
                     <Text variant="label" numberOfLines={2}>
                         {item.title}
                     </Text>
-                    <Price min={price} max={price} currency={item.currency} shownIn={currency} />
+                    <Price
+                        min={price}
+                        max={price}
+                        currency={item.currency}
+                        shownIn={currency}
+                        variant={amount?.length > FIGURES_THAT_FIT ? 'tag' : 'figure'}
+                    />
                     <Text variant="caption" numberOfLines={2}>
                         {place}
                     </Text>

@@ -4,12 +4,14 @@ import { usePrice } from '../../hooks/useCatalog';
 import { Text } from './Text';
 
 /** A price or range (`min`, `max`, `currency`), with its rough conversion underneath. */
-export function Price({ style, ...range }) {
+export function Price({ variant = 'figure', style, ...range }) {
     const { t } = useTranslation();
     const { price, approximately } = usePrice(range);
     return (
         <View style={style}>
-            <Text variant={price ? 'figure' : 'caption'}>{price ?? t('price.none')}</Text>
+            <Text variant={price ? variant : 'caption'} color={price && 'heading'}>
+                {price ?? t('price.none')}
+            </Text>
             {approximately && <Text variant="caption">{approximately}</Text>}
         </View>
     );

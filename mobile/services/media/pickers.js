@@ -38,7 +38,12 @@ async function launchPicker(source, options) {
         preferredAssetRepresentationMode: 'compatible',
         ...options,
     };
-    if (source !== 'camera') return ImagePicker.launchImageLibraryAsync(settings);
+    if (source !== 'camera') {
+        // A browser lets any file be chosen, and the picker then throws an error of its own.
+        return ImagePicker.launchImageLibraryAsync(settings).catch(() => {
+            throw new Refusal('UNSUPPORTED_FILE');
+        });
+    }
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) throw new Refusal('CAMERA_DENIED');
     return ImagePicker.launchCameraAsync(settings);

@@ -9,4 +9,5 @@ export const styles = StyleSheet.create({
         paddingBottom: space.xs,
         paddingHorizontal: space.lg,
     },
+    tabs: { marginTop: space.xs },
 });

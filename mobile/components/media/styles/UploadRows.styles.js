@@ -3,7 +3,7 @@ import { TOUCH_TARGET, colors, radius, space } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     upload: {
-        alignSelf: 'stretch',
+        gap: space.sm,
         padding: space.sm,
         borderRadius: radius.field,
         backgroundColor: colors.field,

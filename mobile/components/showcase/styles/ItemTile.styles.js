@@ -10,5 +10,5 @@ export const styles = StyleSheet.create({
         borderTopLeftRadius: radius.card,
         borderTopRightRadius: radius.card,
     },
-    words: { alignItems: 'flex-start', gap: space.xs, padding: space.md },
+    words: { gap: space.xs, padding: space.md },
 });

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
-    buttons: { alignSelf: 'stretch' },
-    button: { flexGrow: 1 },
+    action: { flexGrow: 1 },
 });
