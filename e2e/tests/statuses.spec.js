@@ -4,7 +4,7 @@ import { readConfig } from '../../server/src/platform/config.js';
 import { openData } from '../../server/src/platform/context.js';
 import { say, startChat } from '../../server/src/testing/chat.js';
 import { makePhoto, uploadPhoto } from '../../server/src/testing/media.js';
-import { button, expectAccessible, shown, tab, textbox } from '../support/controls.js';
+import { button, expectAccessible, radio, shown, tab, textbox } from '../support/controls.js';
 import { choosePhoto } from '../support/files.js';
 import { expect, test } from '../support/fixtures.js';
 
@@ -93,12 +93,37 @@ test('a photo over the limit is never sent, and a failed upload can be retried',
     await expect(button(page, 'Remove photo 1')).toBeVisible();
 });
 
-test('the row above Chats opens the Status of a chat partner', async ({ server, open }) => {
+test('the row above Chats opens a partner’s Statuses, to tap through, report and answer', async ({
+    server,
+    open,
+}) => {
     const [amina, baraka] = [await server.signUp({ name: 'Amina' }), await server.signUp()];
     await say(await amina.connect(), await startChat(amina, baraka), 'Hello');
-    const mediaId = (await uploadPhoto(amina, 'status')).id;
-    await amina.post('/statuses', { mediaId, caption: 'Open today' });
+    for (const caption of ['Open today', 'Closed on Sunday']) {
+        const mediaId = (await uploadPhoto(amina, 'status')).id;
+        await amina.post('/statuses', { mediaId, caption });
+    }
     const page = await open(baraka, { path: '/chats' });
     await button(page, 'New Status of Amina').click();
+    await expect(shown(page, 'Closed on Sunday')).toBeVisible({ timeout: 30_000 });
+    await page.mouse.click(40, 400);
+    await button(page, 'Pause').click();
     await expect(shown(page, 'Open today')).toBeVisible();
+    await page.mouse.click(350, 400);
+    await expect(shown(page, 'Closed on Sunday')).toBeVisible();
+
+    await button(page, 'Report or block').click();
+    await radio(page, 'Spam').click();
+    const reporting = page.waitForResponse('**/api/reports');
+    await button(page, 'Send report').click();
+    const report = await reporting;
+    const { items } = await amina.get('/statuses');
+    expect(report.ok()).toBe(true);
+    expect(report.request().postDataJSON()).toMatchObject({
+        targetType: 'status',
+        targetId: items[1].id,
+    });
+
+    await button(page, 'Reply').click();
+    await expect(textbox(page, 'Write a message')).toBeVisible();
 });

@@ -27,6 +27,7 @@ export default {
             delete: 'Delete Status',
             deleteTitle: 'Delete this Status?',
             deleteMessage: 'Its photo and its list of viewers are deleted too.',
+            reply: 'Reply',
         },
     },
     fr: {
@@ -57,6 +58,7 @@ export default {
             delete: 'Supprimer le statut',
             deleteTitle: 'Supprimer ce statut ?',
             deleteMessage: 'Sa photo et la liste des vues seront aussi supprimées.',
+            reply: 'Répondre',
         },
     },
     sw: {
@@ -87,6 +89,7 @@ export default {
             delete: 'Futa Hali',
             deleteTitle: 'Ufute Hali hii?',
             deleteMessage: 'Picha yake na orodha ya waliotazama zitafutwa pia.',
+            reply: 'Jibu',
         },
     },
 };

@@ -1,60 +1,48 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { recordStatusView } from '../../api/statuses';
-import { colors } from '../../constants/theme';
-import { Button, Photo, Text } from '../ui';
+import { PhotoStage } from '../media';
 import { refreshStatuses } from './queries';
 import { styles } from './styles/StatusPhoto.styles';
 
-/** A Status counts as viewed only once its photo is on the screen. */
-export function StatusPhoto({ status, countsAsView, onLoad }) {
-    const { t } = useTranslation();
-    const [state, setState] = useState('loading');
+const HOLD_MS = 250;
 
+/** A shortcut for fingers. The arrows and the pause button do the same for everyone. */
+const Side = ({ onHold, ...props }) => (
+    <Pressable
+        accessible={false}
+        tabIndex={-1}
+        delayLongPress={HOLD_MS}
+        onLongPress={() => onHold(true)}
+        onPressOut={() => onHold(false)}
+        {...props}
+    />
+);
+
+/** A tap on the left goes back, one on the right goes on, and a hold pauses. */
+export function StatusPhoto({ status, countsAsView, onLoad, onPrevious, onNext, onHold }) {
+    const { t } = useTranslation();
+
+    // A Status counts as viewed only once its photo is on the screen.
     function handleLoad() {
-        setState('loaded');
         onLoad();
         // If this fails the Status stays unseen, and the next look records it.
         if (countsAsView && !status.viewed) recordStatusView(status.id).catch(() => {});
     }
 
-    function handleError() {
-        setState('failed');
-        // It may have expired, in which case the fresh list drops it.
-        refreshStatuses();
-    }
-
     return (
-        <View style={styles.stage}>
-            {state === 'loading' && (
-                <ActivityIndicator
-                    aria-label={t('states.loading')}
-                    size="large"
-                    color={colors.white}
-                />
-            )}
-            {state === 'failed' ? (
-                <>
-                    <Text color="white">{t('states.failed')}</Text>
-                    <Button
-                        variant="secondary"
-                        icon="refresh"
-                        label={t('actions.retry')}
-                        onPress={() => setState('loading')}
-                    />
-                </>
-            ) : (
-                <Photo
-                    url={status.mediaUrl}
-                    label={t('statuses.open', { name: status.displayName })}
-                    contentFit="contain"
-                    cachePolicy="memory"
-                    style={styles.photo}
-                    onLoad={handleLoad}
-                    onError={handleError}
-                />
-            )}
-        </View>
+        <PhotoStage
+            url={status.mediaUrl}
+            label={t('statuses.open', { name: status.displayName })}
+            cachePolicy="memory"
+            onLoad={handleLoad}
+            // It may have expired, in which case the fresh list drops it.
+            onError={refreshStatuses}
+        >
+            <View aria-hidden style={styles.sides}>
+                <Side style={styles.left} onPress={onPrevious} onHold={onHold} />
+                <Side style={styles.right} onPress={onNext} onHold={onHold} />
+            </View>
+        </PhotoStage>
     );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,13 +10,13 @@ import { useFormat } from '../../hooks/useFormat';
 import { confirm } from '../../stores/feedback';
 import { useUser } from '../../stores/session';
 import { goBack } from '../../utils/navigation';
+import { MessageButton } from '../chat/MessageButton';
 import { ReportButton } from '../safety/ReportButton';
 import { Avatar, Button, Fill, IconButton, Row, Text, useStatusBar } from '../ui';
 import { refreshStatuses } from './queries';
 import { StatusPhoto } from './StatusPhoto';
+import { StatusSteps } from './StatusSteps';
 import { styles } from './styles/StatusPlayer.styles';
-
-const SHOWN_MS = 5000;
 
 function OwnerActions({ status, isOnly, onPause }) {
     const { t } = useTranslation();
@@ -36,7 +36,7 @@ function OwnerActions({ status, isOnly, onPause }) {
                 variant="secondary"
                 icon="eye"
                 label={t('statuses.views', { count: status.viewCount })}
-                style={styles.views}
+                style={styles.mainAction}
                 onPress={() => router.push(`/statuses/views/${status.id}`)}
             />
             <IconButton
@@ -63,36 +63,24 @@ export function StatusPlayer({ statuses }) {
     );
     const [loadedId, setLoadedId] = useState(null);
     const [isPaused, setPaused] = useState(false);
+    const [isHeld, setHeld] = useState(false);
     useStatusBar('light');
 
     const status = statuses.find((each) => each.createdAt >= from) ?? statuses.at(-1);
     const index = statuses.indexOf(status);
     const previous = statuses[index - 1]?.createdAt;
     const next = statuses[index + 1]?.createdAt;
-    const isPlaying = loadedId === status.id && isInFront && !isPaused;
-
-    useEffect(() => {
-        if (!isPlaying || !next) return undefined;
-        const timer = setTimeout(() => setFrom(next), SHOWN_MS);
-        return () => clearTimeout(timer);
-    }, [isPlaying, next]);
+    const isPlaying = loadedId === status.id && isInFront && !isPaused && !isHeld;
 
     return (
         <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
             <View style={styles.band}>
-                <Row
-                    accessible
-                    role="img"
-                    aria-label={t('statuses.position', {
-                        number: index + 1,
-                        total: statuses.length,
-                    })}
-                    gap="xs"
-                >
-                    {statuses.map(({ id }, position) => (
-                        <View key={id} style={[styles.step, position <= index && styles.reached]} />
-                    ))}
-                </Row>
+                <StatusSteps
+                    statuses={statuses}
+                    index={index}
+                    isRunning={isPlaying}
+                    onEnd={() => setFrom(next)}
+                />
                 <Row>
                     <Avatar name={status.displayName} url={status.photoUrl} size={40} />
                     <Fill>
@@ -124,10 +112,13 @@ export function StatusPlayer({ statuses }) {
                 status={status}
                 countsAsView={!isOwn}
                 onLoad={() => setLoadedId(status.id)}
+                onPrevious={() => previous && setFrom(previous)}
+                onNext={() => next && setFrom(next)}
+                onHold={setHeld}
             />
             <View style={styles.band}>
                 {status.caption ? (
-                    <Text variant="input" color="white" numberOfLines={8} style={styles.caption}>
+                    <Text color="white" numberOfLines={8} style={styles.caption}>
                         {status.caption}
                     </Text>
                 ) : null}
@@ -140,6 +131,13 @@ export function StatusPlayer({ statuses }) {
                         onPress={() => setFrom(previous)}
                     />
                     <Row style={styles.actions}>
+                        <MessageButton
+                            variant="secondary"
+                            icon={null}
+                            userId={status.ownerId}
+                            label={t('statuses.reply')}
+                            style={styles.mainAction}
+                        />
                         <ReportButton
                             variant="onDark"
                             targetType="status"
@@ -147,6 +145,7 @@ export function StatusPlayer({ statuses }) {
                             ownerId={status.ownerId}
                             ownerName={status.displayName}
                             onOpenChange={setPaused}
+                            onBlocked={goBack}
                         />
                         {isOwn && (
                             <OwnerActions

@@ -13,13 +13,13 @@ const Caption = ({ children }) => (
     </Text>
 );
 
-function PersonRing({ ownerId, displayName, photoUrl, unseenCount, caption = displayName }) {
+function PersonRing({ ownerId, displayName, photoUrl, unseenCount, caption }) {
     return (
         <Ring
             ownerId={ownerId}
             name={displayName}
             isUnseen={unseenCount > 0}
-            caption={<Caption>{caption}</Caption>}
+            caption={<Caption>{caption ?? displayName.split(' ')[0]}</Caption>}
             style={styles.entry}
         >
             <Avatar name={displayName} url={photoUrl} />

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loaded, Screen, isGone } from '../ui';
+import { Content, EmptyState, Loaded, Screen, isGone } from '../ui';
 import { useStatuses } from './queries';
 import { StatusPlayer } from './StatusPlayer';
 
@@ -11,15 +11,17 @@ export function StatusViewerScreen() {
         return <StatusPlayer statuses={query.data} />;
     return (
         <Screen title={t('statuses.status')}>
-            <Loaded query={query}>
-                {() => (
-                    <EmptyState
-                        icon="time"
-                        title={t('statuses.none')}
-                        hint={t('statuses.noneHint')}
-                    />
-                )}
-            </Loaded>
+            <Content>
+                <Loaded query={query}>
+                    {() => (
+                        <EmptyState
+                            icon="time"
+                            title={t('statuses.none')}
+                            hint={t('statuses.noneHint')}
+                        />
+                    )}
+                </Loaded>
+            </Content>
         </Screen>
     );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { centered, space } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    stage: { ...centered, flex: 1, gap: space.md },
-    photo: { ...StyleSheet.absoluteFillObject, backgroundColor: 'transparent' },
+    sides: { ...StyleSheet.absoluteFillObject, flexDirection: 'row' },
+    left: { flex: 1 },
+    right: { flex: 2 },
 });
