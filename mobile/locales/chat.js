@@ -7,6 +7,7 @@ export default {
                 'This device could not save the message. Free some space and try again.',
             MICROPHONE_UNAVAILABLE: 'The microphone is not available. Allow it in your settings.',
             NO_MAPS_APP: 'No maps app could be opened.',
+            NO_APP_FOR_LINK: 'No app on this device can open that.',
         },
         chat: {
             message: 'Message',
@@ -55,12 +56,12 @@ export default {
                 job: 'About this job',
                 showcase: 'About this item',
             },
-            openPhoto: 'Open photo',
             audio: {
                 play: 'Play voice message',
                 pause: 'Pause',
                 recording: 'Recording',
                 stopped: 'Stopped. Send or cancel.',
+                failed: 'This did not play. Try again. If this device cannot play it, ask for it in writing.',
             },
             pin: {
                 open: 'Open in maps',
@@ -71,6 +72,11 @@ export default {
             reportMessage: 'Report this message',
             dropInquiry: 'Write without this card',
             messages: 'Messages',
+            cancelSending: 'Cancel sending',
+            closed: {
+                blocked: 'You blocked this person.',
+                deleted: 'This person deleted their account.',
+            },
         },
     },
     fr: {
@@ -82,6 +88,7 @@ export default {
             MICROPHONE_UNAVAILABLE:
                 'Le micro n’est pas disponible. Autorisez-le dans vos réglages.',
             NO_MAPS_APP: 'Aucune application de cartes n’a pu s’ouvrir.',
+            NO_APP_FOR_LINK: 'Aucune application de cet appareil ne peut l’ouvrir.',
         },
         chat: {
             message: 'Écrire',
@@ -130,12 +137,12 @@ export default {
                 job: 'À propos de cette offre',
                 showcase: 'À propos de cet article',
             },
-            openPhoto: 'Ouvrir la photo',
             audio: {
                 play: 'Écouter le message vocal',
                 pause: 'Pause',
                 recording: 'Enregistrement',
                 stopped: 'Arrêté. Envoyez ou annulez.',
+                failed: 'Lecture impossible. Réessayez. Si cet appareil ne peut pas le lire, demandez un message écrit.',
             },
             pin: {
                 open: 'Ouvrir dans une carte',
@@ -146,6 +153,11 @@ export default {
             reportMessage: 'Signaler ce message',
             dropInquiry: 'Écrire sans cette fiche',
             messages: 'Messages',
+            cancelSending: 'Annuler l’envoi',
+            closed: {
+                blocked: 'Vous avez bloqué cette personne.',
+                deleted: 'Cette personne a supprimé son compte.',
+            },
         },
     },
     sw: {
@@ -156,6 +168,7 @@ export default {
                 'Kifaa hiki hakikuweza kuhifadhi ujumbe. Futa vitu upate nafasi kisha ujaribu tena.',
             MICROPHONE_UNAVAILABLE: 'Maikrofoni haipatikani. Iruhusu katika mipangilio yako.',
             NO_MAPS_APP: 'Hakuna programu ya ramani iliyoweza kufunguka.',
+            NO_APP_FOR_LINK: 'Hakuna programu kwenye kifaa hiki inayoweza kuifungua.',
         },
         chat: {
             message: 'Tuma ujumbe',
@@ -204,12 +217,12 @@ export default {
                 job: 'Kuhusu kazi hii',
                 showcase: 'Kuhusu bidhaa hii',
             },
-            openPhoto: 'Fungua picha',
             audio: {
                 play: 'Sikiliza ujumbe wa sauti',
                 pause: 'Sitisha',
                 recording: 'Inarekodi',
                 stopped: 'Imesimama. Tuma au ghairi.',
+                failed: 'Haukucheza. Jaribu tena. Kifaa hiki kikishindwa, omba ujumbe wa maandishi.',
             },
             pin: {
                 open: 'Fungua kwenye ramani',
@@ -220,6 +233,11 @@ export default {
             reportMessage: 'Ripoti ujumbe huu',
             dropInquiry: 'Andika bila kadi hii',
             messages: 'Jumbe',
+            cancelSending: 'Ghairi kutuma',
+            closed: {
+                blocked: 'Umemzuia mtu huyu.',
+                deleted: 'Mtu huyu amefuta akaunti yake.',
+            },
         },
     },
 };

@@ -13,15 +13,21 @@ export const useOutbox = create(() => ({ entries: [], progress: {} }));
 export const useUnsentCount = () => useOutbox(({ entries }) => entries.length);
 
 let outbox;
+/** The uploads under way, by client id. */
+const aborters = new Map();
 
 function upload({ draft, file, uploadKey = file.id }) {
     const onProgress = (share) =>
         useOutbox.setState(({ progress }) => ({
             progress: { ...progress, [draft.clientId]: share },
         }));
-    return uploadMedia({ ...file, id: uploadKey }, 'chat', { onProgress }).finally(() =>
-        onProgress(undefined),
-    );
+    const aborter = new AbortController();
+    aborters.set(draft.clientId, aborter);
+    const options = { onProgress, signal: aborter.signal };
+    return uploadMedia({ ...file, id: uploadKey }, 'chat', options).finally(() => {
+        aborters.delete(draft.clientId);
+        onProgress(undefined);
+    });
 }
 
 /** Gives the function that closes it. */
@@ -58,4 +64,7 @@ export function retryMessage(entry) {
     return outbox.retry(entry, entry.failure.code === 'MEDIA_NOT_FOUND' ? afresh : {});
 }
 
-export const discardMessage = (entry) => outbox.remove(entry);
+export async function discardMessage(entry) {
+    await outbox.remove(entry);
+    aborters.get(entry.draft.clientId)?.abort();
+}

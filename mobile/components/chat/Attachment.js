@@ -4,8 +4,8 @@ import { openInMaps } from '../../services/mapsApp';
 import { previewUri } from '../../services/media';
 import { showError } from '../../stores/feedback';
 import { PointMap } from '../map/PointMap';
-import { VideoView } from '../media';
-import { Icon, Photo, Row, Sheet, Text, Touchable } from '../ui';
+import { PhotoViewer, VideoView } from '../media';
+import { Icon, Photo, Row, Text, Touchable } from '../ui';
 import { styles } from './styles/Bubble.styles';
 import { VoiceMessage } from './VoiceMessage';
 
@@ -18,7 +18,7 @@ function PhotoMessage({ url, thumbnailUrl = url, width, height }) {
     const aspectRatio = width / height || 1;
     return (
         <>
-            <Touchable label={t('chat.openPhoto')} onPress={() => setOpen(true)}>
+            <Touchable label={t('media.openPhoto')} onPress={() => setOpen(true)}>
                 <Photo
                     url={thumbnailUrl}
                     style={[
@@ -28,13 +28,12 @@ function PhotoMessage({ url, thumbnailUrl = url, width, height }) {
                 />
             </Touchable>
             {isOpen && (
-                <Sheet title={t('chat.kinds.photo')} onClose={() => setOpen(false)}>
-                    <Photo
-                        url={url}
-                        label={t('chat.kinds.photo')}
-                        style={[styles.picture, { aspectRatio }]}
-                    />
-                </Sheet>
+                <PhotoViewer
+                    url={url}
+                    thumbnailUrl={thumbnailUrl}
+                    title={t('chat.kinds.photo')}
+                    onClose={() => setOpen(false)}
+                />
             )}
         </>
     );
@@ -75,6 +74,13 @@ export function Attachment({ message, ink }) {
     if (!media) return null;
     if (kind === 'photo') return <PhotoMessage {...media} />;
     if (kind === 'video')
-        return <VideoView url={media.url} width={media.width} height={media.height} />;
+        return (
+            <VideoView
+                url={media.url}
+                width={media.width}
+                height={media.height}
+                durationMs={media.durationMs}
+            />
+        );
     return <VoiceMessage url={media.url} durationMs={media.durationMs} ink={ink} />;
 }

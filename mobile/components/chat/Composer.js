@@ -80,6 +80,7 @@ export function Composer({ conversationId, partnerName, onQueued }) {
                             value={text}
                             isInvalid={isTooLong}
                             style={styles.box}
+                            onEnter={() => !isTooLong && sendText()}
                             onChangeText={(typed) => {
                                 edit({ text: typed });
                                 typist.keystroke();

@@ -43,7 +43,7 @@ export function ConversationRow({ conversation }) {
             <Fill>
                 <Row>
                     <Fill>
-                        <Text variant="heading" numberOfLines={1}>
+                        <Text variant="label" numberOfLines={1}>
                             {name}
                         </Text>
                     </Fill>

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { nameOf } from '../../utils/chat/words';
 import { ReportButton } from '../safety/ReportButton';
-import { Avatar, Fill, Loaded, Screen, Text, Touchable } from '../ui';
+import { Avatar, Content, Fill, Loaded, Screen, Text, Touchable, isGone } from '../ui';
 import { useOpenThread } from './hooks/useOpenThread';
 import { useIsPartnerTyping } from './hooks/useTyping';
 import { styles } from './styles/Conversation.styles';
@@ -65,7 +65,13 @@ export function ConversationScreen() {
                 title={t('tabs.chats')}
                 heading={query.data && <Partner conversation={query.data} />}
             >
-                <Loaded query={query}>{() => <Thread key={id} thread={thread} />}</Loaded>
+                {query.data && !isGone(query.error) ? (
+                    <Thread key={id} thread={thread} conversation={query.data} />
+                ) : (
+                    <Content>
+                        <Loaded query={query} />
+                    </Content>
+                )}
             </Screen>
         </KeyboardAvoidingView>
     );

@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 import { styles } from './styles/Composer.styles';
 
-export const GrowingInput = ({ style, ...props }) => (
+// On a phone, Enter starts a new line.
+export const GrowingInput = ({ style, onEnter: _onEnter, ...props }) => (
     <TextInput multiline style={[style, styles.input]} {...props} />
 );

@@ -1,38 +1,41 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { loadOlder } from '../../stores/chat/threads';
+import { loadOlder, syncThread } from '../../stores/chat/threads';
 import { useOutbox } from '../../stores/outbox';
 import { useUser } from '../../stores/session';
 import { rowsOf } from '../../utils/chat/thread';
 import { nameOf } from '../../utils/chat/words';
 import { ReportSheet } from '../safety/ReportSheet';
-import { EmptyState, ErrorState, Fill, Notice, Skeleton } from '../ui';
+import { EmptyState, ErrorState, Fill, Skeleton } from '../ui';
 import { Bubble } from './Bubble';
+import { ClosedNotice } from './ClosedNotice';
 import { Composer } from './Composer';
 import { styles } from './styles/Conversation.styles';
 
-function Older({ older, onRetry }) {
-    if (!older) return null;
-    return older.error ? (
-        <ErrorState error={older.error} onRetry={onRetry} />
+/** Where history is still to come: `fetching` is null, under way, or has its `error`. */
+function Missing({ fetching, onRetry }) {
+    if (!fetching) return null;
+    return fetching.error ? (
+        <ErrorState error={fetching.error} onRetry={onRetry} />
     ) : (
         <Skeleton rows={1} />
     );
 }
 
-export function Thread({ thread }) {
+export function Thread({ thread, conversation }) {
     const { t } = useTranslation();
     const user = useUser();
     const entries = useOutbox((outbox) => outbox.entries);
     const [reportedId, setReportedId] = useState(null);
     const list = useRef(null);
-    const { id, partner, canMessage } = thread.conversation;
+    const { id, partner, canMessage } = conversation;
+    const hasHistory = thread.conversation !== undefined;
     const name = nameOf(partner, t);
-    const rows = rowsOf(thread, entries, user.id);
+    const rows = rowsOf({ ...thread, conversation }, entries, user.id);
     return (
         <>
-            {rows.length === 0 ? (
+            {rows.length === 0 && (hasHistory || conversation.lastSeq === 0) ? (
                 <Fill>
                     <EmptyState
                         icon="chatbubbles"
@@ -51,12 +54,16 @@ export function Thread({ thread }) {
                     renderItem={({ item }) => (
                         <Bubble
                             message={item}
+                            canMessage={canMessage}
                             onReport={partner.isDeleted ? null : setReportedId}
                         />
                     )}
                     onEndReached={() => !thread.older && loadOlder(id)}
                     ListFooterComponent={
-                        <Older older={thread.older} onRetry={() => loadOlder(id)} />
+                        <Missing
+                            fetching={hasHistory ? thread.older : { error: thread.error }}
+                            onRetry={() => (hasHistory ? loadOlder(id) : syncThread(id))}
+                        />
                     }
                     keyboardShouldPersistTaps="handled"
                     contentContainerStyle={styles.messages}
@@ -70,11 +77,7 @@ export function Thread({ thread }) {
                         onQueued={() => list.current?.scrollToOffset({ offset: 0 })}
                     />
                 ) : (
-                    <Notice
-                        tone="neutral"
-                        message={t('errors.CANNOT_MESSAGE')}
-                        style={styles.closed}
-                    />
+                    <ClosedNotice partner={partner} />
                 )}
             </View>
             {reportedId && (

@@ -1,75 +1,81 @@
-import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
-import { useEffect, useState } from 'react';
+import { setAudioModeAsync } from 'expo-audio';
+import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
+import { create } from 'zustand';
+import { colors } from '../../constants/theme';
 import { useMediaSource } from '../../hooks/useMediaSource';
+import { useIsOffline } from '../../stores/connection';
 import { clockOf } from '../../utils/chat/words';
 import { IconButton, Row, Text } from '../ui';
+import { usePlayback } from './hooks/usePlayback';
 import { styles } from './styles/Bubble.styles';
 
-function Controls({ isPlaying, playedMs = 0, durationMs, ink, onPress }) {
+/** Which recording was started last. Only that one plays. */
+const useLatest = create(() => ({ id: null }));
+
+function Controls({ isStarting, isPlaying, playedMs = 0, durationMs, ink, toggle }) {
     const { t } = useTranslation();
+    const isOn = isStarting || isPlaying;
+    const share = Math.min(1, playedMs / (durationMs || 1));
     return (
         <Row style={styles.inset}>
             <IconButton
-                icon={isPlaying ? 'pause' : 'play'}
+                icon={isOn ? 'pause' : 'play'}
                 variant="primary"
-                label={isPlaying ? t('chat.audio.pause') : t('chat.audio.play')}
-                onPress={onPress}
+                label={isOn ? t('chat.audio.pause') : t('chat.audio.play')}
+                onPress={toggle}
             />
             <View style={styles.track}>
-                <View
-                    style={[
-                        styles.played,
-                        { width: `${Math.min(100, (100 * playedMs) / (durationMs || 1))}%` },
-                    ]}
-                />
+                <View style={[styles.played, { width: `${100 * share}%` }]} />
             </View>
-            <Text variant="figure" color={ink}>
-                {clockOf(playedMs || durationMs)}
-            </Text>
+            {isStarting ? (
+                <ActivityIndicator aria-label={t('states.loading')} color={colors[ink]} />
+            ) : (
+                <Text variant="figure" color={ink}>
+                    {clockOf(playedMs || durationMs)}
+                </Text>
+            )}
         </Row>
     );
 }
 
 function Player({ source, onEnd, ...look }) {
-    const player = useAudioPlayer(source);
-    const { playing, currentTime, didJustFinish, isLoaded } = useAudioPlayerStatus(player);
-    useEffect(() => {
-        player.play();
-    }, [player]);
-    useEffect(() => {
-        if (didJustFinish) onEnd();
-    }, [didJustFinish, onEnd]);
-
-    function toggle() {
-        // A player that could not load is dropped, so that the next tap tries afresh.
-        if (!isLoaded) onEnd();
-        else if (playing) player.pause();
-        else player.play();
-    }
-
-    return (
-        <Controls
-            isPlaying={playing || !isLoaded}
-            playedMs={currentTime * 1000}
-            onPress={toggle}
-            {...look}
-        />
-    );
+    return <Controls {...usePlayback(source, onEnd)} {...look} />;
 }
 
 /** Loads nothing until it is tapped. */
 export function VoiceMessage({ url, ...look }) {
+    const { t } = useTranslation();
+    const id = useId();
+    const isLatest = useLatest((latest) => latest.id === id);
+    const isOffline = useIsOffline();
     const source = useMediaSource(url);
     // The source is fixed at the tap: a refreshed token must not restart the recording.
     const [playing, setPlaying] = useState(null);
+    const [problem, setProblem] = useState(null);
 
     function play() {
         setAudioModeAsync({ playsInSilentMode: true }).catch(() => {});
+        useLatest.setState({ id });
+        setProblem(null);
         setPlaying(source);
     }
 
-    if (!playing) return <Controls onPress={play} {...look} />;
-    return <Player source={playing} onEnd={() => setPlaying(null)} {...look} />;
+    function end({ isFailure }) {
+        setPlaying(null);
+        if (isFailure) setProblem(isOffline ? 'errors.OFFLINE' : 'chat.audio.failed');
+    }
+
+    if (playing && isLatest) return <Player source={playing} onEnd={end} {...look} />;
+    return (
+        <>
+            <Controls toggle={play} {...look} />
+            {problem && (
+                <Text variant="caption" color={look.ink} role="alert" style={styles.words}>
+                    {t(problem)}
+                </Text>
+            )}
+        </>
+    );
 }

@@ -42,7 +42,7 @@ export function NotificationsScreen() {
     const [markAllRead, isMarking] = useAction(markAllNotificationsRead, refreshNotifications);
     const markAll = (
         <Button
-            variant="tinted"
+            variant="link"
             icon="checkmark-done"
             label={t('notifications.markAllRead')}
             isBusy={isMarking}
@@ -54,7 +54,7 @@ export function NotificationsScreen() {
         <TabScreen title={t('tabs.notifications')}>
             <PagedList
                 query={{ ...feed, items: feed.items.filter(isKnown) }}
-                header={unreadCount > 0 ? markAll : null}
+                header={unreadCount > 0 && feed.items.length > 0 ? markAll : null}
                 renderItem={(notification) => <NotificationCard notification={notification} />}
                 empty={{
                     icon: 'notifications',

@@ -59,6 +59,12 @@ export function withOlder(thread, { items, nextPage }, before) {
     return { ...thread, messages: [...thread.messages, ...items], hasOlder: nextPage !== null };
 }
 
+/** Messages of one person, one minute and one state share a line of time and ticks. */
+const sharesLineWith = (row, newer) =>
+    !row.entry &&
+    row.state === newer?.state &&
+    dayjs(row.createdAt).isSame(newer.createdAt, 'minute');
+
 /** What the screen lists, newest first: unsent entries, then messages, with their ticks and days. */
 export function rowsOf(thread, entries, userId) {
     const { progress } = withProgress(thread, thread.conversation.partner);
@@ -81,6 +87,7 @@ export function rowsOf(thread, entries, userId) {
         .filter(({ key }) => !storedKeys.has(key));
     return [...unsent.reverse(), ...stored].map((row, index, rows) => ({
         ...row,
+        endsRun: !sharesLineWith(row, rows[index - 1]),
         startsDay:
             !rows[index + 1] || !dayjs(row.createdAt).isSame(rows[index + 1].createdAt, 'day'),
     }));

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { EMPTY_THREAD, withMessage, withNewest, withOlder } from './thread';
+import { EMPTY_THREAD, rowsOf, withMessage, withNewest, withOlder } from './thread';
 
 const PAGE = 3;
 
@@ -36,4 +36,25 @@ test('whatever is missed, late or repeated, nothing is acknowledged past a gap',
         }
     });
     fc.assert(property, { seed: 1, numRuns: 300 });
+});
+
+test('time and ticks show where the sender, the minute or the state changes', () => {
+    const sent = [
+        ['me', '10:00:00'],
+        ['me', '10:00:10'],
+        ['me', '10:00:20'],
+        ['you', '10:00:30'],
+        ['you', '10:00:40'],
+        ['you', '10:01:00'],
+    ];
+    const messages = sent
+        .map(([senderId, time], at) => ({
+            senderId,
+            seq: at + 1,
+            createdAt: `2030-01-01T${time}Z`,
+        }))
+        .reverse();
+    const conversation = { partner: { deliveredSeq: 2, readSeq: 2 } };
+    const rows = rowsOf({ ...EMPTY_THREAD, conversation, messages }, [], 'me');
+    expect(rows.filter(({ endsRun }) => endsRun).map(({ seq }) => seq)).toEqual([6, 5, 3, 2]);
 });

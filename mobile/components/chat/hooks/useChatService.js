@@ -5,7 +5,8 @@ import { CONVERSATIONS, followChats } from '../../../stores/chat/conversations';
 import { useUser } from '../../../stores/session';
 import { setTabBadge } from '../../../stores/tabBadges';
 
-export const useConversations = () => usePagedQuery(CONVERSATIONS, fetchConversations);
+export const useConversations = (options) =>
+    usePagedQuery(CONVERSATIONS, fetchConversations, options);
 
 export function useChatService() {
     const { id } = useUser();

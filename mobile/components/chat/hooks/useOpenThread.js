@@ -6,6 +6,7 @@ import { reportRead } from '../../../api/chat';
 import { useSilencedConversation } from '../../../hooks/useSilencedConversation';
 import { useSocketEvent } from '../../../hooks/useSocketEvent';
 import { syncThread, useThread } from '../../../stores/chat/threads';
+import { useConversations } from './useChatService';
 
 function watchAppState(listener) {
     const subscription = AppState.addEventListener('change', listener);
@@ -36,5 +37,7 @@ export function useOpenThread(id) {
         if (isFocused && !isAway && syncedSeq > conversation?.readSeq) reportRead(id, syncedSeq);
     }, [id, isFocused, isAway, conversation, syncedSeq]);
 
-    return { thread, query: { data: conversation, error: thread.error, refetch } };
+    // The list's copy is enough to write in a conversation whose history has not loaded.
+    const listed = useConversations({ refetchOnMount: false }).items.find((each) => each.id === id);
+    return { thread, query: { data: conversation ?? listed, error: thread.error, refetch } };
 }

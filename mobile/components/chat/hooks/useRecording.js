@@ -1,18 +1,12 @@
 import { Refusal } from '@expert-market/domain/errors';
 import { MEDIA_LIMITS } from '@expert-market/domain/media';
-import {
-    RecordingPresets,
-    requestRecordingPermissionsAsync,
-    setAudioModeAsync,
-    useAudioRecorder,
-} from 'expo-audio';
+import { requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { describeRecording } from '../../../services/media';
+import { SPEECH } from '../../../services/media/voice';
 
-// AAC, which every phone plays, at a rate that suits speech and a slow network.
-const SPEECH = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 48_000 };
 const TICK_MS = 250;
 export const MAX_RECORDING_MS = MEDIA_LIMITS.audio.seconds * 1000;
 

@@ -19,6 +19,9 @@ export const styles = StyleSheet.create({
     theirs: { borderBottomLeftRadius: radius.bar, backgroundColor: colors.bubbleTheirs },
     wide: { width: 250 },
     words: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+    link: { textDecorationLine: 'underline' },
+    delivery: { marginBottom: space.xs },
+    reason: { textAlign: 'right' },
     inset: { padding: space.xs },
     picture: { width: '100%', borderRadius: radius.field },
     track: {

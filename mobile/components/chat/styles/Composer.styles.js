@@ -4,7 +4,7 @@ import { TOUCH_TARGET, colors, column, disc, radius, space } from '../../../cons
 export const styles = StyleSheet.create({
     composer: { ...column, gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
     line: { alignItems: 'flex-end' },
-    box: { flex: 1, borderRadius: radius.sheet },
+    box: { flex: 1, borderRadius: radius.card },
     input: { minHeight: TOUCH_TARGET, maxHeight: 116, paddingVertical: 10 },
     menu: { flexDirection: 'row', flexWrap: 'wrap' },
     choice: {

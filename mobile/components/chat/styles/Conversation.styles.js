@@ -4,9 +4,9 @@ import { colors, column, row, space } from '../../../constants/theme';
 export const styles = StyleSheet.create({
     page: { flex: 1 },
     partner: { ...row, flex: 1, gap: space.sm },
-    messages: { ...column, gap: space.sm, padding: space.lg },
+    messages: { ...column, gap: space.xs, padding: space.md },
     foot: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.white },
-    closed: { margin: space.md },
+    closed: { ...column, padding: space.md },
     conversation: { ...row, gap: space.md },
     unread: { backgroundColor: colors.primaryTint },
     unreadAvatar: { backgroundColor: colors.white },

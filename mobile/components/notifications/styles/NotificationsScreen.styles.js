@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, disc, radius, row, space } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    markAll: { alignSelf: 'flex-end' },
+    markAll: { alignSelf: 'flex-end', marginTop: -space.md, marginBottom: -space.sm },
     card: {
         ...row,
         padding: space.md,
