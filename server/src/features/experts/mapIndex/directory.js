@@ -11,17 +11,17 @@ export class Directory {
     #buckets = Array.from({ length: BUCKETS }, () => []);
 
     add(key, node) {
-        this.#buckets[key % BUCKETS].push(key, node);
+        this.#buckets[key & (BUCKETS - 1)].push(key, node);
     }
 
     remove(key, node) {
-        const bucket = this.#buckets[key % BUCKETS];
+        const bucket = this.#buckets[key & (BUCKETS - 1)];
         const at = bucket.findIndex((entry, at) => entry === key && bucket[at + 1] === node);
         bucket.splice(at, 2);
     }
 
     nodesOf(key) {
-        const bucket = this.#buckets[key % BUCKETS];
+        const bucket = this.#buckets[key & (BUCKETS - 1)];
         const nodes = [];
         for (let at = 0; at < bucket.length; at += 2) {
             if (bucket[at] === key) nodes.push(bucket[at + 1]);
