@@ -2,7 +2,9 @@ import { sql } from 'kysely';
 import { isListed } from '../../platform/visibility.js';
 import { toRecord } from './records.js';
 
-const LOAD_BATCH_SIZE = 2500;
+/** The first batch is the sample that the index divides the world by. Later ones are soon garbage. */
+const FIRST_BATCH_SIZE = 5000;
+const BATCH_SIZE = 1500;
 
 const serviceNames = (eb) =>
     eb
@@ -35,14 +37,14 @@ export const readExperts = async (db, ids) =>
 /** The same for everyone, a batch at a time. */
 export async function* readAllExperts(db) {
     let lastId = '';
-    for (;;) {
+    for (let size = FIRST_BATCH_SIZE; ; size = BATCH_SIZE) {
         const rows = await selectExperts(db)
             .where('id', '>', lastId)
             .orderBy('id')
-            .limit(LOAD_BATCH_SIZE)
+            .limit(size)
             .execute();
         yield rows.map(toRecord);
-        if (rows.length < LOAD_BATCH_SIZE) return;
+        if (rows.length < size) return;
         lastId = rows.at(-1).id;
     }
 }

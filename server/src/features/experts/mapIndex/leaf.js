@@ -8,7 +8,6 @@ import {
 } from '@expert-market/domain/filterRules';
 import { haversineKm } from '@expert-market/domain/geo';
 import { nameWords } from '../records.js';
-import { column } from './column.js';
 import { Group, gridX, gridY } from './grid.js';
 import { PackedExperts } from './packedExperts.js';
 import { addRow, createMasks } from './rowSets.js';
@@ -27,6 +26,12 @@ export const SLOT = {
     years: FIRST_YEARS,
     category: FIRST_YEARS + YEARS_STEPS.length,
 };
+
+function column(Type, items, valueOf) {
+    const values = new Type(items.length);
+    for (let row = 0; row < items.length; row++) values[row] = valueOf(items[row]);
+    return values;
+}
 
 const lowestOf = (keys) => keys.reduce((lowest, key) => Math.min(lowest, key), Number.MAX_VALUE);
 

@@ -1,4 +1,3 @@
-import { column } from './column.js';
 import { keyOf } from './directory.js';
 
 const ID_LENGTH = 36;
@@ -20,27 +19,42 @@ const unpacked = (number) => (number < 0 ? null : number);
  */
 export class PackedExperts {
     constructor(experts) {
-        const texts = experts.map(({ id, displayName }) => id + displayName);
-        let textEnd = 0;
-        this.length = experts.length;
-        this.text = Buffer.from(texts.join(''));
-        this.textEnds = column(Int32Array, texts, (text) => (textEnd += Buffer.byteLength(text)));
-        this.keys = column(Int32Array, experts, (expert) => keyOf(expert.id));
+        const { length } = experts;
+        this.length = length;
+        this.keys = new Int32Array(length);
+        this.textEnds = new Int32Array(length);
         /** Zero for someone who is off the map. */
-        this.lat = column(Float64Array, experts, (expert) => expert.lat ?? 0);
-        this.lng = column(Float64Array, experts, (expert) => expert.lng ?? 0);
-        this.flags = column(Uint8Array, experts, flagsOf);
-        this.ratingAvg = column(Float64Array, experts, (expert) => packed(expert.ratingAvg));
-        this.ratingCount = column(Int32Array, experts, (expert) => expert.ratingCount);
-        this.years = column(Int8Array, experts, (expert) => packed(expert.yearsExperience));
-        this.priceMin = column(Float64Array, experts, (expert) => packed(expert.priceMin));
-        this.priceMax = column(Float64Array, experts, (expert) => packed(expert.priceMax));
-        this.cardChecksum = column(Int32Array, experts, (expert) => expert.cardChecksum);
-        this.revision = column(Int32Array, experts, (expert) => expert.revision);
+        this.lat = new Float64Array(length);
+        this.lng = new Float64Array(length);
+        this.flags = new Uint8Array(length);
+        this.ratingAvg = new Float64Array(length);
+        this.ratingCount = new Int32Array(length);
+        this.years = new Int8Array(length);
+        this.priceMin = new Float64Array(length);
+        this.priceMax = new Float64Array(length);
+        this.cardChecksum = new Int32Array(length);
+        this.revision = new Int32Array(length);
         this.currency = experts.map((expert) => expert.currency);
         this.titles = experts.map((expert) => expert.titles);
         this.categories = experts.map((expert) => expert.categories);
         this.workWords = experts.map((expert) => expert.workWords);
+        this.text = Buffer.from(experts.map(({ id, displayName }) => id + displayName).join(''));
+        experts.forEach((expert, row) => this.#write(expert, row));
+    }
+
+    #write(expert, row) {
+        this.keys[row] = keyOf(expert.id);
+        this.textEnds[row] = this.#startOf(row) + ID_LENGTH + Buffer.byteLength(expert.displayName);
+        this.lat[row] = expert.lat ?? 0;
+        this.lng[row] = expert.lng ?? 0;
+        this.flags[row] = flagsOf(expert);
+        this.ratingAvg[row] = packed(expert.ratingAvg);
+        this.ratingCount[row] = expert.ratingCount;
+        this.years[row] = packed(expert.yearsExperience);
+        this.priceMin[row] = packed(expert.priceMin);
+        this.priceMax[row] = packed(expert.priceMax);
+        this.cardChecksum[row] = expert.cardChecksum;
+        this.revision[row] = expert.revision;
     }
 
     #startOf(row) {
