@@ -45,6 +45,7 @@ function measureScreen() {
         return {
             text: node.data,
             isCutOff: isCutOff({ left, right, top: box.top, bottom: box.bottom }, element),
+            spills: box.width > element.parentElement.getBoundingClientRect().width + SLACK,
             isShortened:
                 hasEllipsis && (ink.width > box.width + 0.1 || ink.height > box.height + 8),
             splitsWord: [...node.data.matchAll(/\p{L}+/gu)].some(
@@ -58,6 +59,7 @@ function measureScreen() {
         return {
             name: element.ariaLabel ?? element.textContent,
             html: element.outerHTML.slice(0, 120),
+            isInSentence: getComputedStyle(element).display === 'inline',
             size: Math.round(Math.min(box.width, box.height)),
             isCutOff: isCutOff(box, element),
         };
@@ -97,14 +99,15 @@ export async function screenFaults(page) {
             UNWORDED.test(text) && `raw key or value: ${text}`,
             english.has(text) && !own.has(text) && `untranslated: ${text}`,
         ]),
-        ...texts.flatMap(({ text, isCutOff, isShortened, splitsWord }) => [
+        ...texts.flatMap(({ text, isCutOff, spills, isShortened, splitsWord }) => [
             isCutOff && `cut off: ${text}`,
+            spills && `wider than its frame: ${text}`,
             own.has(text) && isShortened && `shortened: ${text}`,
             own.has(text) && !isShortened && splitsWord && `broken inside a word: ${text}`,
         ]),
-        ...controls.flatMap(({ name, html, size, isCutOff }) => [
+        ...controls.flatMap(({ name, html, size, isInSentence, isCutOff }) => [
             !name.trim() && `no label: ${html}`,
-            size < TOUCH_TARGET && `only ${size} points: ${name}`,
+            size < TOUCH_TARGET && !isInSentence && `only ${size} points: ${name}`,
             isCutOff && `cut off: ${name}`,
         ]),
     ];

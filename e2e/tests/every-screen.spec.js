@@ -79,6 +79,7 @@ test('the check names each kind of fault', async ({ page }) => {
         <p style="margin-left: 99vw; white-space: nowrap">Trop à droite</p>
         <p style="width: 30px; overflow: hidden; text-overflow: ellipsis">Enregistrer</p>
         <p style="width: 30px; overflow-wrap: anywhere">Supprimer</p>
+        <div style="width: 30px"><p style="width: max-content">Débordement</p></div>
         <button style="width: 20px; height: 50px" aria-label="Petit"></button>
         <button style="width: 50px; height: 50px"></button>`);
     expect(await screenFaults(page)).toEqual([
@@ -87,6 +88,7 @@ test('the check names each kind of fault', async ({ page }) => {
         'cut off: Trop à droite',
         'shortened: Enregistrer',
         'broken inside a word: Supprimer',
+        'wider than its frame: Débordement',
         'only 20 points: Petit',
         expect.stringMatching(/^no label/),
     ]);

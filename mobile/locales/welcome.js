@@ -1,7 +1,7 @@
 export default {
     en: {
         welcome: {
-            headline: 'Find an expert near you',
+            headline: 'Find an expert near\u00a0you',
             tagline:
                 'See who is available now, compare and chat. You agree and pay outside the app.',
             email: 'Email',
@@ -20,7 +20,7 @@ export default {
     },
     fr: {
         welcome: {
-            headline: 'Trouvez un expert près de vous',
+            headline: 'Trouvez un expert près\u00a0de\u00a0vous',
             tagline:
                 'Voyez qui est disponible, comparez et discutez. Accord et paiement se font hors de l’appli.',
             email: 'E-mail',
@@ -39,7 +39,7 @@ export default {
     },
     sw: {
         welcome: {
-            headline: 'Pata mtaalamu karibu nawe',
+            headline: 'Pata mtaalamu karibu\u00a0nawe',
             tagline:
                 'Ona nani yupo sasa, linganisha na uzungumze. Makubaliano na malipo ni nje ya programu.',
             email: 'Barua pepe',

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../../../constants/theme';
+import { space, yielding } from '../../../constants/theme';
 import { styles as input } from '../../ui/styles/Input.styles';
 
 export const styles = StyleSheet.create({
@@ -11,5 +11,5 @@ export const styles = StyleSheet.create({
         paddingVertical: space.sm,
     },
     invalid: { ...input.invalid },
-    text: { flex: 1 },
+    text: { ...yielding, flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, row, shadows, space } from '../../../constants/theme';
+import { colors, radius, row, shadows, space, yielding } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     card: {
@@ -11,5 +11,5 @@ export const styles = StyleSheet.create({
     },
     section: { gap: space.sm },
     sectionHead: { ...row, gap: space.sm },
-    sectionTitle: { flex: 1 },
+    sectionTitle: { ...yielding, flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { radius, row, space } from '../../../constants/theme';
+import { radius, row, space, yielding } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     notice: { ...row, gap: space.sm, padding: space.md, borderRadius: radius.field },
-    message: { flex: 1 },
+    message: { ...yielding, flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, column, radius, row, space } from '../../../constants/theme';
+import { colors, column, radius, row, space, yielding } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     scrim: { flex: 1, backgroundColor: colors.scrim },
@@ -19,6 +19,6 @@ export const styles = StyleSheet.create({
         paddingTop: space.lg,
         paddingBottom: space.sm,
     },
-    title: { flex: 1 },
+    title: { ...yielding, flex: 1 },
     content: { gap: space.md, padding: space.xl, paddingTop: space.sm },
 });
