@@ -9,3 +9,15 @@ export function firstAtLeast(sorted, value, end = sorted.length) {
     }
     return low;
 }
+
+/** The same for an order of any kind: the first position below `end` from which on `isReached(at)`. */
+export function firstWhere(end, isReached) {
+    let low = 0;
+    let high = end;
+    while (low < high) {
+        const middle = (low + high) >>> 1;
+        if (isReached(middle)) high = middle;
+        else low = middle + 1;
+    }
+    return low;
+}

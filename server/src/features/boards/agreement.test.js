@@ -9,6 +9,8 @@ import fc from 'fast-check';
 import { postItem, postJob, readAllPages } from '../../testing/listings.js';
 import { NAIROBI, startServer } from '../../testing/server.js';
 import { citiesAbove } from '../places/index.js';
+import { Board } from './board.js';
+import { sievesOf } from './selection.js';
 import { WordSlots } from './wordSlots.js';
 
 const WORDS = `Électricien electrician umeme fundi wa mabomba PLUMBER plomberie vet veteran
@@ -38,6 +40,31 @@ test('the word index finds what matchesWords does, as texts come and go', () => 
             }
         }),
         { seed: 1, numRuns: 500 },
+    );
+});
+
+test('a long board keeps its order and finds the same words, as listings come and go', () => {
+    const rates = { perUsd: { USD: 1 } };
+    const board = new Board();
+    board.setRates(rates);
+    const drawn = fc.sample(fc.tuple(phrase(3), fc.nat(9)), { seed: 4, numRuns: 900 });
+    const rows = drawn.map(([title, day], at) => ({
+        ...{ id: String(1000 + at), createdAt: `2026-01-1${day}`, title, description: '' },
+        ...{ ownerId: 'owner', category: 'trades', priceMin: null, priceMax: null },
+    }));
+    rows.forEach((row) => board.add(row));
+    rows.slice(0, 400).forEach(({ id }) => board.remove(id));
+    rows.slice(200, 400).forEach((row) => board.add(row));
+    const keyOf = ({ createdAt, id }) => `${createdAt} ${id}`;
+    fc.assert(
+        fc.property(typed, (q) => {
+            const expected = rows
+                .slice(200)
+                .filter(({ title }) => matchesWords(searchTerms(q), searchText(title)));
+            const found = board.newest(sievesOf(board, { q }, rates), Infinity);
+            assert.deepEqual(found.map(keyOf), expected.map(keyOf).sort().reverse());
+        }),
+        { seed: 5, numRuns: 100 },
     );
 });
 

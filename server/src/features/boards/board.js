@@ -1,24 +1,29 @@
 import { usdRange } from '@expert-market/domain/filterRules';
 import { searchText } from '@expert-market/domain/wordSearch';
-import { firstAtLeast } from '../../platform/sortedLists.js';
+import { firstWhere } from '../../platform/sortedLists.js';
 import { WordSlots } from './wordSlots.js';
 
 const UNPRICED = { low: NaN, high: NaN };
 
-const keyOf = ({ createdAt, id }) => [createdAt, id].join(' ');
 const shared = (known, key, value) => known.get(key) ?? known.set(key, value).get(key);
+const numberIn = (known, key) => shared(known, key, known.size);
 
 /**
- * Every open listing, oldest first. What the filters compare lies in columns, and equal values
- * are shared, so that a look at all of them stays within the processor's cache.
+ * Every open listing. What the filters compare lies in columns of plain numbers, so that a look at
+ * all of them takes a fraction of a millisecond. A listing keeps its slot there, so a change moves
+ * nothing but `order`.
  */
 export class Board {
-    columns = { key: [], entry: [], slot: [], category: [], low: [], high: [], point: [] };
+    /** The slots, oldest listing first. */
+    order = [];
+    columns = { entry: [], category: [], low: [], high: [], point: [] };
+    /** By the numbers in `columns.point`. Each is a place, or an owner whom their listings follow. */
+    points = { lat: [], lng: [] };
+    pointNumbers = new Map();
+    categoryNumbers = new Map();
     words = new WordSlots();
-    #keysById = new Map();
+    #slotsById = new Map();
     #owners = new Map();
-    #places = new Map();
-    #categories = new Map();
     #rates;
 
     hasOwner(id) {
@@ -26,58 +31,77 @@ export class Board {
     }
 
     /** Listings share their owner's record, so a move or a suspension is one change. */
-    setOwner({ ownerId: id, ownerIsListed, ownerLat: lat, ownerLng: lng }) {
-        const owner = { lat, lng, id, isListed: Boolean(ownerIsListed) };
+    setOwner({ ownerId: id, ownerIsListed, ownerLat, ownerLng }) {
+        if (this.pointNumbers.has(id)) this.#setPoint(id, ownerLat, ownerLng);
+        const owner = { id, isListed: Boolean(ownerIsListed) };
         return Object.assign(shared(this.#owners, id, owner), owner);
+    }
+
+    #setPoint(id, lat, lng) {
+        const number = numberIn(this.pointNumbers, id);
+        this.points.lat[number] = lat ?? NaN;
+        this.points.lng[number] = lng ?? NaN;
+        return number;
     }
 
     setRates(rates) {
         if (rates === this.#rates) return;
         this.#rates = rates;
+        this.order.forEach((slot) => this.#setPrice(slot));
+    }
+
+    #setPrice(slot) {
         const { entry, low, high } = this.columns;
-        entry.forEach((priced, at) => {
-            ({ low: low[at], high: high[at] } = usdRange(priced, rates) ?? UNPRICED);
+        ({ low: low[slot], high: high[slot] } = usdRange(entry[slot], this.#rates) ?? UNPRICED);
+    }
+
+    /** How many listings are older than one with this `createdAt` and `id`. */
+    #positionOf({ createdAt, id }) {
+        return firstWhere(this.order.length, (at) => {
+            const other = this.columns.entry[this.order[at]];
+            return other.createdAt === createdAt ? other.id >= id : other.createdAt > createdAt;
         });
     }
 
     /** A row with no place of its own is wherever its owner is. */
     add(row) {
-        const { id, createdAt, priceMin, priceMax, currency, placeId, lat, lng } = row;
+        const { id, createdAt, priceMin, priceMax, currency, placeId, closesAt = null } = row;
+        const { entry, category, point } = this.columns;
         const owner = this.setOwner(row);
         const text = searchText(row.title, row.description, row.cityName ?? '');
-        const closesAt = row.closesAt ?? null;
-        const values = {
-            key: keyOf(row),
-            entry: { id, createdAt, owner, closesAt, priceMin, priceMax, currency, text },
-            slot: this.words.add(text),
-            category: shared(this.#categories, row.category, row.category),
-            point: placeId ? shared(this.#places, placeId, { lat, lng, placeId }) : owner,
-            ...(usdRange(row, this.#rates) ?? UNPRICED),
-        };
-        const at = firstAtLeast(this.columns.key, values.key);
-        for (const [name, column] of Object.entries(this.columns))
-            column.splice(at, 0, values[name]);
-        this.#keysById.set(id, values.key);
+        const slot = this.words.add(text);
+        entry[slot] = { id, createdAt, owner, closesAt, priceMin, priceMax, currency, text };
+        category[slot] = numberIn(this.categoryNumbers, row.category);
+        point[slot] = placeId
+            ? this.#setPoint(placeId, row.lat, row.lng)
+            : this.#setPoint(owner.id, row.ownerLat, row.ownerLng);
+        this.#setPrice(slot);
+        this.order.splice(this.#positionOf(row), 0, slot);
+        this.#slotsById.set(id, slot);
     }
 
     remove(id) {
-        if (!this.#keysById.has(id)) return;
-        const { key, entry, slot } = this.columns;
-        const at = firstAtLeast(key, this.#keysById.get(id));
-        this.words.remove(entry[at].text, slot[at]);
-        for (const column of Object.values(this.columns)) column.splice(at, 1);
-        this.#keysById.delete(id);
+        const slot = this.#slotsById.get(id);
+        if (slot === undefined) return;
+        const { entry } = this.columns;
+        this.order.splice(this.#positionOf(entry[slot]), 1);
+        this.words.remove(entry[slot].text, slot);
+        entry[slot] = null;
+        this.#slotsById.delete(id);
     }
 
-    /** Up to `count` entries, newest first and older than `before`, whose position passes every test. */
-    newest(tests, count, before) {
-        const { key, entry } = this.columns;
+    /**
+     * Up to `count` entries, newest first and older than `before`, that no sieve skips. A sieve takes
+     * a position in `order`, and gives the nearest one at or below it that it accepts, or -1.
+     */
+    newest(sieves, count, before) {
         const found = [];
-        const end = before ? firstAtLeast(key, keyOf(before)) : key.length;
-        for (let at = end - 1; at >= 0 && found.length < count; at--) {
-            let passed = 0;
-            while (passed < tests.length && tests[passed](at)) passed++;
-            if (passed === tests.length) found.push(entry[at]);
+        let at = (before ? this.#positionOf(before) : this.order.length) - 1;
+        while (at >= 0 && found.length < count) {
+            const candidate = at;
+            for (let turn = 0; turn < sieves.length && at === candidate; turn++)
+                at = sieves[turn](at);
+            if (at === candidate) found.push(this.columns.entry[this.order[at--]]);
         }
         return found;
     }

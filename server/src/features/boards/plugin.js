@@ -8,7 +8,7 @@ import { resolveFilters } from '../catalog/index.js';
 import { jobSource } from '../jobs/index.js';
 import { itemSource } from '../showcase/index.js';
 import { openBoard } from './liveBoard.js';
-import { localTo, shownTo, testsOf } from './selection.js';
+import { localTo, shownTo, sievesOf } from './selection.js';
 
 const querystring = filterQuery.safeExtend(pageQuery.shape);
 
@@ -24,20 +24,20 @@ function aroundViewer(board, viewer, filters) {
 }
 
 export default async function boardsPlugin(api, ctx) {
-    function addBoard(name, board, source, ownTests = () => []) {
+    function addBoard(name, board, source, ownSieves = () => []) {
         const card = source.cardAnswer.extend({ distanceKm: z.number().nullable() });
         const schema = { querystring, response: { 200: listOf(card) } };
 
         api.get(`/boards/${name}`, { schema }, async ({ viewer, query }) => {
             const distance = CRITERIA[name].includes('distance') ? query.distance : undefined;
             const filters = resolveFilters(ctx.catalog, viewer, { ...query, distance });
-            const tests = [
-                ...testsOf(board, filters, ctx.catalog.rates),
-                ...ownTests(board, viewer, filters),
+            const sieves = [
+                ...ownSieves(board, viewer, filters),
+                ...sievesOf(board, filters, ctx.catalog.rates),
                 shownTo(board, viewer),
             ];
             const found = board.newest(
-                tests,
+                sieves,
                 PAGE_SIZE + 1,
                 query.page && readPosition(query.page),
             );
