@@ -1,8 +1,12 @@
 import { invalidField } from '@expert-market/domain/errors';
 import { id, timestamp } from '@expert-market/domain/fields';
+import { sql } from 'kysely';
 import * as z from 'zod';
 
 export const PAGE_SIZE = 20;
+
+/** Written into the statement, since SQLite compiles one afresh each time that its limit is bound. */
+export const PAGE_LIMIT = sql.lit(PAGE_SIZE + 1);
 
 export const encodePage = (position) => Buffer.from(JSON.stringify(position)).toString('base64url');
 
@@ -37,7 +41,7 @@ export async function newestFirst(query, page, [timeColumn, idColumn]) {
     const rows = await rest
         .orderBy(timeColumn, 'desc')
         .orderBy(idColumn, 'desc')
-        .limit(PAGE_SIZE + 1)
+        .limit(PAGE_LIMIT)
         .execute();
     return toPage(rows, (row) => [timeColumn, idColumn].map((name) => row[name.split('.').pop()]));
 }

@@ -30,6 +30,38 @@ export const visibleTo =
         return eb.or([eb(`${users}.id`, '=', viewer.id), eb.and(conditions)]);
     };
 
+/** The few who are not listed and may still have rows. The wording is that of their index. */
+export const selectUnlisted = (db) =>
+    db
+        .selectFrom('users')
+        .select('users.id')
+        .where('users.purgedAt', 'is', null)
+        .where((eb) =>
+            eb(
+                eb.fn.coalesce('users.deletedAt', 'users.suspendedAt', 'users.hiddenAt'),
+                'is not',
+                null,
+            ),
+        );
+
+/**
+ * SQL: `visibleTo` for a column of ids, with no join. It first gathers everyone who is hidden, so it
+ * suits counting many rows, where a look at each person would cost far more.
+ */
+export const namesVisibleTo = (viewer, column) => (eb) => {
+    let hidden = selectUnlisted(eb).where('users.id', '!=', viewer.id);
+    if (viewer.blockedIds.size > 0) {
+        hidden = hidden
+            .unionAll(
+                eb.selectFrom('blocks').select('blockedId').where('blockerId', '=', viewer.id),
+            )
+            .unionAll(
+                eb.selectFrom('blocks').select('blockerId').where('blockedId', '=', viewer.id),
+            );
+    }
+    return eb(column, 'not in', hidden);
+};
+
 export async function canSee(db, viewer, userId) {
     const person = db.selectFrom('users').select('id').where('id', '=', userId);
     return (await person.where(visibleTo(viewer)).executeTakeFirst()) !== undefined;

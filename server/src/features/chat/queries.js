@@ -1,7 +1,7 @@
 import { MAX_SEQ } from '@expert-market/domain/chat';
 import * as z from 'zod';
 import { notFound } from '../../platform/errors.js';
-import { PAGE_SIZE, decodePage, newestFirst, toPage } from '../../platform/pages.js';
+import { PAGE_LIMIT, decodePage, newestFirst, toPage } from '../../platform/pages.js';
 import { blockBetween, isListed } from '../../platform/visibility.js';
 import { readMedia } from '../media/index.js';
 import { describeConversation, describeLastMessage, describeMessage } from './answers.js';
@@ -58,7 +58,7 @@ const lastShownSeq = (eb) =>
         .whereRef('messages.conversationId', '=', 'mine.conversationId')
         .where('messages.hiddenAt', 'is', null)
         .orderBy('seq', 'desc')
-        .limit(1);
+        .limit(eb.lit(1));
 
 export async function readConversations(db, viewer, { page, undelivered }) {
     const listed = selectMemberships(db, viewer)
@@ -69,7 +69,9 @@ export async function readConversations(db, viewer, { page, undelivered }) {
         )
         .select(['last.senderId', 'last.kind', 'last.body', 'last.erasedAt'])
         .where('mine.listedAt', 'is not', null)
-        .$if(Boolean(undelivered), (query) => query.whereRef('mine.deliveredSeq', '<', 'lastSeq'));
+        .$if(Boolean(undelivered), (query) =>
+            query.whereRef('mine.deliveredSeq', '<', 'mine.listedSeq'),
+        );
     const { items, nextPage } = await newestFirst(listed, page, [
         'mine.listedAt',
         'mine.conversationId',
@@ -78,6 +80,7 @@ export async function readConversations(db, viewer, { page, undelivered }) {
         .selectFrom('conversationMembers')
         .select((eb) => eb.fn.sum('unreadCount').as('total'))
         .where('userId', '=', viewer.id)
+        .where((eb) => eb('unreadCount', '>', eb.lit(0)))
         .executeTakeFirstOrThrow();
     return {
         items: items.map((row) => ({
@@ -109,7 +112,7 @@ export async function readHistory(db, viewer, conversationId, { after, before, p
         .where('seq', comparison, from)
         .where('hiddenAt', 'is', null)
         .orderBy('seq', order)
-        .limit(PAGE_SIZE + 1)
+        .limit(PAGE_LIMIT)
         .execute();
     const { items, nextPage } = toPage(rows, (row) => row.seq);
     return {

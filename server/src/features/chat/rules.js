@@ -127,6 +127,7 @@ export async function sendMessage(ctx, trx, viewer, draft, sentAt) {
     await updateMembers(trx, { conversationId })
         .set((eb) => ({
             listedAt: createdAt,
+            listedSeq: seq,
             unreadCount: eb
                 .case()
                 .when('userId', '=', partnerId)

@@ -1,4 +1,5 @@
 import { markChanged, transaction } from '../../platform/transaction.js';
+import { selectUnlisted } from '../../platform/visibility.js';
 import { endSessions } from '../accounts/index.js';
 
 // Long enough for moderators to read reported messages, and for the stored replies to other
@@ -50,12 +51,7 @@ async function purgeAccount(ctx, trx, userId) {
 /** One transaction a person: whoever an interruption or a fault leaves is still due next time. */
 export async function purgeDueAccounts(ctx) {
     const cutoff = new Date(Date.now() - PURGE_AFTER_DAYS * 24 * 60 * 60 * 1000).toISOString();
-    const due = await ctx.db
-        .selectFrom('users')
-        .select('id')
-        .where('purgedAt', 'is', null)
-        .where('deletedAt', '<=', cutoff)
-        .execute();
+    const due = await selectUnlisted(ctx.db).where('deletedAt', '<=', cutoff).execute();
     for (const { id } of due) {
         await transaction(ctx, (trx) => purgeAccount(ctx, trx, id)).catch((err) =>
             ctx.log.error({ err, userId: id }, 'account not purged'),

@@ -1,21 +1,28 @@
 import { APPLICATION_STATES } from '@expert-market/domain/jobs';
 import { notFound } from '../../platform/errors.js';
 import { newestFirst } from '../../platform/pages.js';
-import { visibleTo } from '../../platform/visibility.js';
+import { namesVisibleTo, selectUnlisted, visibleTo } from '../../platform/visibility.js';
 import { readMedia } from '../media/index.js';
 import { describeApplication } from './answers.js';
 
 /** A deleted applicant stays, nameless, so that the poster sees why the application ended. */
-export const applicationsSeenByPoster = (db, poster) =>
-    db
+const isShownTo = (poster) => (eb) =>
+    eb.or([visibleTo(poster, 'applicants')(eb), eb('applicants.deletedAt', 'is not', null)]);
+
+/** How many of the matching applications the poster is shown, for each value of `column`. */
+export async function countApplications(db, poster, column, condition) {
+    const deleted = selectUnlisted(db).where('deletedAt', 'is not', null);
+    const groups = await db
         .selectFrom('applications')
-        .innerJoin('users as applicants', 'applicants.id', 'applications.applicantId')
+        .select((eb) => [column, eb.fn.countAll().as('count')])
+        .where(...condition)
         .where((eb) =>
-            eb.or([
-                visibleTo(poster, 'applicants')(eb),
-                eb('applicants.deletedAt', 'is not', null),
-            ]),
-        );
+            eb.or([namesVisibleTo(poster, 'applicantId')(eb), eb('applicantId', 'in', deleted)]),
+        )
+        .groupBy(column)
+        .execute();
+    return (value) => groups.find((group) => group[column] === value)?.count ?? 0;
+}
 
 const isOnOwnJob = (poster) => (eb) =>
     eb.and([
@@ -25,9 +32,12 @@ const isOnOwnJob = (poster) => (eb) =>
     ]);
 
 const selectApplications = (db, viewer) =>
-    applicationsSeenByPoster(db, viewer)
+    db
+        .selectFrom('applications')
+        .innerJoin('users as applicants', 'applicants.id', 'applications.applicantId')
         .innerJoin('jobs', 'jobs.id', 'applications.jobId')
         .innerJoin('users as posters', 'posters.id', 'jobs.posterId')
+        .where(isShownTo(viewer))
         .selectAll('applications')
         .select([
             'applicants.displayName as applicantName',
@@ -78,12 +88,7 @@ export async function readApplicants(db, poster, jobId, { state, page }) {
         state ? all.where('applications.state', '=', state) : all,
         page,
     );
-    const groups = await applicationsSeenByPoster(db, poster)
-        .select((eb) => ['state', eb.fn.countAll().as('count')])
-        .where('jobId', '=', jobId)
-        .groupBy('state')
-        .execute();
-    const countOf = (name) => groups.find((group) => group.state === name)?.count ?? 0;
+    const countOf = await countApplications(db, poster, 'state', ['jobId', '=', jobId]);
     const counts = Object.fromEntries(APPLICATION_STATES.map((name) => [name, countOf(name)]));
     return { ...list, counts };
 }

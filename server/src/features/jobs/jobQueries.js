@@ -2,7 +2,7 @@ import { notFound } from '../../platform/errors.js';
 import { newestFirst } from '../../platform/pages.js';
 import { visibleTo } from '../../platform/visibility.js';
 import { describeJob } from './answers.js';
-import { applicationsSeenByPoster } from './applicationQueries.js';
+import { countApplications } from './applicationQueries.js';
 
 const CARD_COLUMNS = [
     ...['posterId', 'title', 'description', 'category', 'remote', 'scope', 'payMin', 'payMax'],
@@ -32,22 +32,15 @@ const visibleJobs = (db, viewer) => existingJobs(db).where(visibleTo(viewer)).se
 export const findJob = (db, viewer, id) =>
     visibleJobs(db, viewer).where('jobs.id', '=', id).executeTakeFirstOrThrow(notFound);
 
-async function countApplications(db, poster, jobIds) {
-    if (jobIds.length === 0) return new Map();
-    const rows = await applicationsSeenByPoster(db, poster)
-        .select((eb) => ['jobId', eb.fn.countAll().as('count')])
-        .where('jobId', 'in', jobIds)
-        .groupBy('jobId')
-        .execute();
-    return new Map(rows.map(({ jobId, count }) => [jobId, count]));
-}
+const countByJob = (db, poster, ids) =>
+    countApplications(db, poster, 'jobId', ['jobId', 'in', ids]);
 
 /** The poster also learns how many applied, and anyone else of their own application. */
 export async function readJob(db, viewer, id) {
     const job = describeJob(await findJob(db, viewer, id));
     if (job.posterId === viewer.id) {
-        const counts = await countApplications(db, viewer, [id]);
-        return { ...job, applicationCount: counts.get(id) ?? 0, myApplication: null };
+        const countOf = await countByJob(db, viewer, [id]);
+        return { ...job, applicationCount: countOf(id), myApplication: null };
     }
     const mine = await db
         .selectFrom('applications')
@@ -61,8 +54,9 @@ export async function readOwnJobs(db, viewer, page) {
     const own = visibleJobs(db, viewer).where('posterId', '=', viewer.id);
     const { items, nextPage } = await newestFirst(own, page, ['jobs.createdAt', 'jobs.id']);
     const ids = items.map(({ id }) => id);
-    const counts = await countApplications(db, viewer, ids);
-    const describe = (row) => ({ ...describeJob(row), applicationCount: counts.get(row.id) ?? 0 });
+    if (ids.length === 0) return { items, nextPage };
+    const countOf = await countByJob(db, viewer, ids);
+    const describe = (row) => ({ ...describeJob(row), applicationCount: countOf(row.id) });
     return { items: items.map(describe), nextPage };
 }
 

@@ -126,15 +126,22 @@ test('nobody hears of their own acts, or of those of a blocked person', async ()
     );
 });
 
-test("deleting an account empties its feed and takes its acts from others' feeds", async () => {
+test("a deleted person's acts leave others' feeds at once, and the purge removes every entry", async () => {
     const [reader, actor] = await twoPeople();
     await tell(reader, actor);
     await tell(actor, reader);
     await actor.post('/devices', { token: 'leaving', platform: 'android' });
-    await raiseAccountEvent(ctx, 'account:deleted', actor);
-    for (const person of [reader, actor])
-        assert.deepEqual((await person.get('/notifications')).items, []);
+    await actor.delete('/me');
+    assert.deepEqual(await reader.get('/notifications'), {
+        items: [],
+        nextPage: null,
+        unreadCount: 0,
+    });
     assert.deepEqual(await tokensOf(actor), []);
+
+    await raiseAccountEvent(ctx, 'account:purged', actor);
+    const stored = ctx.db.selectFrom('notifications').select('id');
+    assert.deepEqual(await stored.where('userId', 'in', [reader.id, actor.id]).execute(), []);
 });
 
 test('a device token follows whoever is signed in on the device', async () => {

@@ -9,7 +9,7 @@ import { notFound } from '../../platform/errors.js';
 import { transaction } from '../../platform/transaction.js';
 import { feedAnswer, unreadAnswer } from './answers.js';
 import { countUnread, readFeed } from './queries.js';
-import { forgetPerson, markNotificationsRead, registerDevice } from './rules.js';
+import { markNotificationsRead, registerDevice, removeNotificationsOf } from './rules.js';
 
 function addFeedRoutes(api, ctx) {
     const response = { 200: unreadAnswer };
@@ -77,6 +77,5 @@ export default function notificationsPlugin(api, ctx) {
         },
     );
 
-    ctx.events.on('account:deleted', forgetPerson);
-    ctx.events.on('account:purged', forgetPerson);
+    ctx.events.on('account:purged', removeNotificationsOf);
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { afterCommit } from '../../platform/transaction.js';
 import { describeNotification } from './answers.js';
-import { findActorVisibleTo, findRecipient } from './queries.js';
+import { findActorVisibleTo, findRecipient, isUnread } from './queries.js';
 
 /**
  * Adds to a person's feed with the write that caused it, then tells their devices. A conversation
@@ -45,7 +45,7 @@ export async function markNotificationsRead(ctx, trx, match) {
         .updateTable('notifications')
         .set({ read: true })
         .where((eb) => eb.and(match))
-        .where('read', '=', false)
+        .where(isUnread)
         .executeTakeFirstOrThrow();
     if (numUpdatedRows > 0) {
         afterCommit(trx, () => ctx.realtime.emitTo(match.userId, 'notification:read', {}));
@@ -62,10 +62,9 @@ export async function registerDevice(trx, { token, ...device }) {
         .execute();
 }
 
-export async function forgetPerson(trx, { userId }) {
-    await trx.deleteFrom('deviceTokens').where('userId', '=', userId).execute();
-    await trx
+/** Until the purge they are only out of sight, as is all that a deleted person caused. */
+export const removeNotificationsOf = (trx, { userId }) =>
+    trx
         .deleteFrom('notifications')
         .where((eb) => eb('userId', '=', userId).or('actorId', '=', userId))
         .execute();
-}

@@ -60,10 +60,11 @@ export async function removeItems(trx, match) {
         .where((eb) => eb.and(match))
         .returning(['id', 'photoIds'])
         .execute();
-    for (const { id, photoIds } of removed) {
-        await releaseMedia(trx, photoIds);
-        markItemChanged(trx, id);
-    }
+    await releaseMedia(
+        trx,
+        removed.flatMap(({ photoIds }) => photoIds),
+    );
+    removed.forEach(({ id }) => markItemChanged(trx, id));
 }
 
 export async function deleteItem(ctx, trx, viewer, id) {

@@ -29,9 +29,9 @@ export const ringAnswer = z.object({
 
 export const withPhotoUrl = ({ photoId, ...row }) => ({ ...row, photoUrl: mediaUrl(photoId) });
 
-export const describeStatus = ({ mediaId, viewedAt, viewCount = null, ...row }) => ({
+export const describeStatus = ({ mediaId, viewed, viewCount = null, ...row }) => ({
     ...withPhotoUrl(row),
     mediaUrl: mediaUrl(mediaId),
-    viewed: viewedAt !== null,
+    viewed: Boolean(viewed),
     viewCount,
 });

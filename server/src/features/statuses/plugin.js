@@ -8,11 +8,11 @@ import { allowMediaAccess } from '../media/index.js';
 import { ringAnswer, statusAnswer, viewAnswer } from './answers.js';
 import { liveStatuses, readRings, readStatuses, readViews } from './queries.js';
 import {
-    forgetPerson,
     postStatus,
     recordView,
     removeExpired,
     removeStatuses,
+    removeViewsBy,
     requireOwnStatus,
 } from './rules.js';
 
@@ -79,6 +79,8 @@ export default function statusesPlugin(api, ctx) {
         return (await status.executeTakeFirst()) !== undefined;
     });
     ctx.scheduler.add('expire-statuses', '* * * * *', () => removeExpired(ctx));
-    ctx.events.on('account:deleted', forgetPerson);
-    ctx.events.on('account:purged', forgetPerson);
+    ctx.events.on('account:deleted', (trx, { userId }) =>
+        removeStatuses(trx, 'ownerId', '=', userId),
+    );
+    ctx.events.on('account:purged', removeViewsBy);
 }

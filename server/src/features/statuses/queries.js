@@ -1,19 +1,20 @@
 import { notFound } from '../../platform/errors.js';
 import { newestFirst } from '../../platform/pages.js';
-import { visibleTo } from '../../platform/visibility.js';
+import { namesVisibleTo, visibleTo } from '../../platform/visibility.js';
 import { selectPartnerIds } from '../chat/index.js';
 import { describeStatus, withPhotoUrl } from './answers.js';
 
 const MAX_RINGS = 50;
 
 /** Every read starts here, so a Status is gone the moment it expires, whenever the job runs. */
-export const liveStatuses = (db, viewer) =>
+const unexpired = (db) =>
     db
         .selectFrom('statuses')
-        .innerJoin('users', 'users.id', 'statuses.ownerId')
         .where('statuses.expiresAt', '>', new Date().toISOString())
-        .where('statuses.hiddenAt', 'is', null)
-        .where(visibleTo(viewer));
+        .where('statuses.hiddenAt', 'is', null);
+
+export const liveStatuses = (db, viewer) =>
+    unexpired(db).innerJoin('users', 'users.id', 'statuses.ownerId').where(visibleTo(viewer));
 
 export const findLiveStatus = (db, viewer, id) =>
     liveStatuses(db, viewer)
@@ -21,27 +22,27 @@ export const findLiveStatus = (db, viewer, id) =>
         .where('statuses.id', '=', id)
         .executeTakeFirstOrThrow(notFound);
 
-const withOwnViews = (db, viewer) =>
-    liveStatuses(db, viewer).leftJoin('statusViews as own', (join) =>
-        join.onRef('own.statusId', '=', 'statuses.id').on('own.viewerId', '=', viewer.id),
+const isViewedBy = (eb, viewer) =>
+    eb.exists(
+        eb
+            .selectFrom('statusViews')
+            .select('viewerId')
+            .whereRef('statusId', '=', 'statuses.id')
+            .where('viewerId', '=', viewer.id),
     );
-
-const viewsSeenBy = (db, owner) =>
-    db
-        .selectFrom('statusViews')
-        .innerJoin('users as viewers', 'viewers.id', 'statusViews.viewerId')
-        .where(visibleTo(owner, 'viewers'));
 
 /** One person's Statuses, oldest first, or just the one with `id`. Only they get view counts. */
 export async function readStatuses(db, viewer, { ownerId, id }) {
     const countViews = (eb) =>
-        viewsSeenBy(eb, viewer)
+        eb
+            .selectFrom('statusViews')
             .select(eb.fn.countAll().as('count'))
             .whereRef('statusViews.statusId', '=', 'statuses.id')
+            .where(namesVisibleTo(viewer, 'viewerId'))
             .as('viewCount');
-    const rows = await withOwnViews(db, viewer)
+    const rows = await liveStatuses(db, viewer)
         .select(['statuses.id', 'ownerId', 'mediaId', 'caption', 'statuses.createdAt', 'expiresAt'])
-        .select(['displayName', 'photoId', 'own.viewedAt'])
+        .select((eb) => ['displayName', 'photoId', isViewedBy(eb, viewer).as('viewed')])
         .$if(ownerId === viewer.id, (query) => query.select(countViews))
         .where('ownerId', '=', ownerId)
         .$if(id !== undefined, (query) => query.where('statuses.id', '=', id))
@@ -52,29 +53,41 @@ export async function readStatuses(db, viewer, { ownerId, id }) {
 }
 
 export async function readViews(db, owner, statusId, page) {
-    const query = viewsSeenBy(db, owner)
+    const query = db
+        .selectFrom('statusViews')
+        .innerJoin('users', 'users.id', 'statusViews.viewerId')
         .select(['statusId', 'viewerId', 'viewedAt', 'displayName', 'photoId'])
-        .where('statusId', '=', statusId);
+        .where('statusId', '=', statusId)
+        .where(visibleTo(owner));
     const { items, nextPage } = await newestFirst(query, page, ['viewedAt', 'viewerId']);
     return { items: items.map(withPhotoUrl), nextPage };
 }
 
 /** The people whom the viewer chats with that have Statuses: unseen first, then the newest. */
 export async function readRings(db, viewer) {
-    const countUnseen = (eb) => eb(eb.fn.countAll(), '-', eb.fn.count('own.viewedAt'));
-    const rows = await withOwnViews(db, viewer)
-        .select(['ownerId', 'displayName', 'photoId'])
+    const inOrder = (query) =>
+        query.orderBy((eb) => eb('unseenCount', '=', 0)).orderBy('latestAt', 'desc');
+    const rings = unexpired(db)
+        .innerJoin(selectPartnerIds(db, viewer.id).as('partners'), 'partnerId', 'ownerId')
         .select((eb) => [
+            'partnerId as ownerId',
             eb.fn.countAll().as('count'),
-            countUnseen(eb).as('unseenCount'),
-            eb.fn.max('statuses.createdAt').as('latestAt'),
+            eb.fn
+                .countAll()
+                .filterWhere(eb.not(isViewedBy(eb, viewer)))
+                .as('unseenCount'),
+            eb.fn.max('createdAt').as('latestAt'),
             eb.fn.max('expiresAt').as('expiresAt'),
         ])
-        .where('ownerId', 'in', selectPartnerIds(db, viewer.id))
-        .groupBy(['ownerId', 'displayName', 'photoId'])
-        .orderBy((eb) => eb(countUnseen(eb), '=', 0))
-        .orderBy('latestAt', 'desc')
-        .limit(MAX_RINGS)
+        .groupBy('partnerId');
+    // Names are looked up last, and only for those who are shown.
+    const shown = inOrder(db.selectFrom(rings.as('rings')).selectAll())
+        .where(namesVisibleTo(viewer, 'ownerId'))
+        .limit((eb) => eb.lit(MAX_RINGS));
+    const rows = await inOrder(db.selectFrom(shown.as('shown')))
+        .innerJoin('users', 'users.id', 'ownerId')
+        .selectAll('shown')
+        .select(['displayName', 'photoId'])
         .execute();
     return rows.map(withPhotoUrl);
 }

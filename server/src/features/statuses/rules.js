@@ -90,7 +90,6 @@ export async function removeExpired(ctx) {
     while ((await transaction(ctx, removeBatch)) === EXPIRY_BATCH_SIZE);
 }
 
-export async function forgetPerson(trx, { userId }) {
-    await removeStatuses(trx, 'ownerId', '=', userId);
-    await trx.deleteFrom('statusViews').where('viewerId', '=', userId).execute();
-}
+/** A deleted person's views are out of sight, and have mostly gone with their Statuses by now. */
+export const removeViewsBy = (trx, { userId }) =>
+    trx.deleteFrom('statusViews').where('viewerId', '=', userId).execute();

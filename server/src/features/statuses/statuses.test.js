@@ -136,13 +136,16 @@ test('a person has a limited number of live Statuses', async () => {
     await assertRefused(post(owner), 'TOO_MANY_STATUSES');
 });
 
-test("deleting an account removes its Statuses and its views of others'", async () => {
+test("deleting an account removes its Statuses and hides its views of others'", async () => {
     const [leaver, other] = await twoPeople();
     const [theirs, others] = [await post(leaver), await post(other)];
     await leaver.post(`/statuses/${others.id}/view`);
-    await raiseAccountEvent(ctx, 'account:deleted', leaver);
+    await leaver.delete('/me');
     await assertFilesDeleted(ctx, theirs.photo);
     assert.deepEqual((await other.get(`/statuses/${others.id}/views`)).items, []);
+    await raiseAccountEvent(ctx, 'account:purged', leaver);
+    const views = ctx.db.selectFrom('statusViews').selectAll().where('viewerId', '=', leaver.id);
+    assert.deepEqual(await views.execute(), []);
 });
 
 test('the rings are of people one chats with, unseen first', async () => {
