@@ -1,4 +1,5 @@
 import { OperatorError } from '../platform/config.js';
+import { isDiskFull } from '../platform/errors.js';
 
 const DATABASE_ADVICE = 'Check DATABASE_URL, and that PostgreSQL is running.';
 
@@ -7,6 +8,7 @@ export function explainFailure(error) {
     if (error instanceof OperatorError) return error.message;
     // A host name with several addresses fails once for each.
     if (error instanceof AggregateError) return explainFailure(error.errors[0]);
+    if (isDiskFull(error)) return 'A disk is full. Make room, and try again.';
     if (error.code === 'EADDRINUSE') return `Port ${error.port} is in use. Set PORT to another.`;
     if (error.syscall === 'listen')
         return `Cannot serve there (${error.message}). Check HOST and PORT.`;
@@ -17,7 +19,7 @@ export function explainFailure(error) {
     if (error.syscall) return `Cannot use a file or folder. ${error.message}`;
     if (error.severity === 'FATAL')
         return `PostgreSQL refused: ${error.message}. ${DATABASE_ADVICE}`;
-    if (/^SQLITE_(NOTADB|CORRUPT|CANTOPEN|READONLY|FULL|BUSY)/.test(error.code)) {
+    if (/^SQLITE_(NOTADB|CORRUPT|CANTOPEN|READONLY|BUSY)/.test(error.code)) {
         return `Cannot use the database in DATA_DIR: ${error.message}.`;
     }
     return undefined;

@@ -28,8 +28,12 @@ function sqlite({ DATA_DIR }) {
     database.pragma('foreign_keys = ON');
     database.pragma('secure_delete = ON');
     const statementOf = keepStatements(database);
-    // A deferred transaction fails at once if another process wrote since its first read.
-    const prepare = (text) => statementOf(text === 'begin' ? 'begin immediate' : text);
+    function prepare(text) {
+        // A deferred transaction fails at once if another process wrote since its first read.
+        if (text === 'begin') return statementOf('begin immediate');
+        // On a full disk SQLite has rolled back already. A second try would fail and hide the cause.
+        return statementOf(text === 'rollback' && !database.inTransaction ? 'select 1' : text);
+    }
     return {
         name: 'sqlite',
         kysely: new AtomicMigrationsDialect({

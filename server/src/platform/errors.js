@@ -1,14 +1,16 @@
 import { Refusal, STATUS_BY_CODE } from '@expert-market/domain/errors';
 import { isOutage } from './outages.js';
 
-const DISK_FULL = new Set(['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100']);
+// The last is PostgreSQL's.
+const DISK_FULL = new Set(['ENOSPC', 'EDQUOT', 'SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', '53100']);
+
+export const isDiskFull = (error) => DISK_FULL.has(error.cause?.code ?? error.code);
 
 function codeOf(error) {
     if (error.statusCode === 413) return 'REQUEST_TOO_LARGE';
     if (error.statusCode === 404) return 'NOT_FOUND';
     if (error.statusCode >= 400 && error.statusCode < 500) return 'INVALID_INPUT';
-    const cause = error.cause?.code ?? error.code;
-    if (DISK_FULL.has(cause)) return 'STORAGE_FULL';
+    if (isDiskFull(error)) return 'STORAGE_FULL';
     return isOutage(error) ? 'SERVER_UNAVAILABLE' : 'SERVER_ERROR';
 }
 

@@ -1,7 +1,5 @@
-import { createReadStream } from 'node:fs';
-import { open } from 'node:fs/promises';
+import { copyFile, mkdir, open, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { FSDriver } from 'flydrive/drivers/fs';
 import * as z from 'zod';
 import { readSettings } from './config.js';
 
@@ -20,16 +18,16 @@ async function flush(location) {
 
 function onDisk({ DATA_DIR }) {
     const root = path.join(DATA_DIR, 'media');
-    const driver = new FSDriver({ location: root, visibility: 'private' });
     return {
         async put(key, file) {
-            await driver.putStream(key, createReadStream(file));
-            // A file survives a power cut only once each folder that leads to it is flushed too.
             const location = path.join(root, key);
+            await mkdir(path.dirname(location), { recursive: true });
+            await copyFile(file, location);
+            // A file survives a power cut only once each folder that leads to it is flushed too.
             await Promise.all([location, path.dirname(location), root, DATA_DIR].map(flush));
         },
         read: async (key, range) => (await open(path.join(root, key))).createReadStream(range),
-        remove: (key) => driver.delete(key),
+        remove: (key) => rm(path.join(root, key), { force: true }),
         close() {},
     };
 }

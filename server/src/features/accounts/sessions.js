@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@expert-market/domain/errors';
+import { isDiskFull } from '../../platform/errors.js';
 import { markChanged, transaction } from '../../platform/transaction.js';
 
 export const SESSION_SECONDS = 90 * 24 * 60 * 60;
@@ -33,6 +34,7 @@ export async function endSessions(trx, userId, { only, except } = {}) {
  * reply may have been lost. Any other has been copied, so the whole sign-in ends.
  */
 export async function rotateSession(ctx, { userId, sessionId, generation }) {
+    let unrotated;
     const rotated = await transaction(ctx, async (trx) => {
         const query = trx.selectFrom('sessions').selectAll().where('id', '=', sessionId);
         const session = await ctx.dialect.lockRows(query).executeTakeFirst();
@@ -45,6 +47,7 @@ export async function rotateSession(ctx, { userId, sessionId, generation }) {
         // Browser tabs share one token and may refresh together; they must get the same one.
         if (isRetry && Date.now() - Date.parse(session.rotatedAt) < PARALLEL_REFRESH_MS)
             return session;
+        unrotated = session;
         const next = {
             generation: session.generation + 1,
             parentGeneration: generation,
@@ -52,6 +55,10 @@ export async function rotateSession(ctx, { userId, sessionId, generation }) {
         };
         await trx.updateTable('sessions').set(next).where('id', '=', sessionId).execute();
         return { ...session, ...next };
+    }).catch((error) => {
+        // Otherwise a full disk would lock everyone out of reading as their access tokens end.
+        if (unrotated && isDiskFull(error)) return unrotated;
+        throw error;
     });
     if (!rotated) throw new Refusal('UNAUTHORIZED');
     return rotated;

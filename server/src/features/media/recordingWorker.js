@@ -1,13 +1,14 @@
 // Copies a recording's picture and sound into a new container, without re-encoding. That leaves
 // its tags and location tracks behind, and puts its index first so that it plays while it loads.
+import { writeFile } from 'node:fs/promises';
 import { parentPort, workerData } from 'node:worker_threads';
 import { Refusal } from '@expert-market/domain/errors';
 import { checkMediaLimits } from '@expert-market/domain/media';
 import {
     ADTS,
+    BufferTarget,
     Conversion,
     FilePathSource,
-    FilePathTarget,
     Input,
     MATROSKA,
     MP3,
@@ -63,9 +64,11 @@ async function repack({ upload, bytes, file }) {
     checkMediaLimits({ kind, bytes, durationMs: seconds * 1000 });
 
     const format = await chooseFormat(input, tracks);
+    // The library's file target ignores a short write, so a disk that fills would cut the copy short.
+    const target = new BufferTarget();
     const conversion = await Conversion.init({
         input,
-        output: new Output({ format, target: new FilePathTarget(file) }),
+        output: new Output({ format, target }),
         tracks: 'primary',
         tags: {},
         copy: { mode: 'forced', shiftTolerance: Infinity },
@@ -73,6 +76,7 @@ async function repack({ upload, bytes, file }) {
     });
     if (conversion.utilizedTracks.length < tracks.length) throw new Refusal('UNSUPPORTED_FILE');
     await conversion.execute();
+    await writeFile(file, new Uint8Array(target.buffer));
 
     // A file that was cut short still declares its full length.
     const declared = (await input.getDurationFromMetadata(tracks)) ?? 0;

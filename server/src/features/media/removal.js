@@ -14,6 +14,10 @@ export async function deleteMedia({ db, storage }, rows) {
     }
 }
 
+/** For an upload that nobody was told of. */
+export const discardMedia = (ctx, media) =>
+    deleteMedia(ctx, [media]).catch((err) => ctx.log.warn({ err }, 'left to the sweep'));
+
 /** Deletes uploads that were never attached, and finishes deletions that were interrupted. */
 export async function sweepMedia(ctx) {
     const cutoff = new Date(Date.now() - UNATTACHED_DAYS * 24 * 60 * 60 * 1000).toISOString();

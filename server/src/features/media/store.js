@@ -4,7 +4,7 @@ import path from 'node:path';
 import { isDocumentPurpose } from '@expert-market/domain/media';
 import { fileKey, thumbnailKey } from './keys.js';
 import { prepareUpload } from './prepare.js';
-import { deleteMedia } from './removal.js';
+import { discardMedia } from './removal.js';
 import { withWorkFile } from './workFolders.js';
 
 const MAX_NAME_LENGTH = 100;
@@ -38,7 +38,7 @@ export async function storeUpload(ctx, upload, { ownerId, purpose, fileName, att
         await ctx.storage.put(fileKey(media.id), file);
         if (thumbnail) await ctx.storage.put(thumbnailKey(media.id), thumbnail);
     } catch (error) {
-        await deleteMedia(ctx, [media]).catch((err) => ctx.log.warn({ err }, 'left to the sweep'));
+        await discardMedia(ctx, media);
         throw error;
     }
     return media;
