@@ -9,6 +9,7 @@ import manifest from '../../package.json' with { type: 'json' };
 import { openCatalog } from './features/catalog/index.js';
 import { addApiHeaders } from './platform/apiHeaders.js';
 import { guardRoutes } from './platform/authGuard.js';
+import { CONNECTION_RULES } from './platform/connections.js';
 import { openContext } from './platform/context.js';
 import { notFound, replyWithFailure } from './platform/errors.js';
 import { scheduleHousekeeping } from './platform/housekeeping.js';
@@ -70,6 +71,7 @@ export async function buildApp(config) {
         bodyLimit: MAX_BODY_BYTES,
         trustProxy: (_address, hop) => hop < config.TRUST_PROXY_HOPS,
         frameworkErrors: replyWithFailure,
+        ...CONNECTION_RULES,
         // Fastify's own refusal has no code, and a request on an open connection can still be served.
         return503OnClosing: false,
         // Loading a large map index takes longer than the default ten seconds allow.
