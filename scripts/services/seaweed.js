@@ -36,6 +36,12 @@ export async function startObjectStore() {
     await writeFile(path.join(folder, 's3.json'), JSON.stringify({ identities }));
 
     const url = `http://${KEYS.accessKey}:${KEYS.secretKey}@${LOOPBACK}:${ports[0]}`;
+
+    async function writeToNewBucket() {
+        const bucket = openBucket(await createBucket(url));
+        await bucket.put('ready', path.join(folder, 's3.json')).finally(bucket.close);
+    }
+
     const service = await startService({
         program,
         args: [
@@ -47,10 +53,8 @@ export async function startObjectStore() {
         ],
         folder,
         stopSignal: 'SIGKILL',
-        async probe() {
-            const bucket = openBucket(await createBucket(url));
-            await bucket.put('ready', path.join(folder, 's3.json')).finally(bucket.close);
-        },
+        // For its first 15 s it finds room for one bucket only, and stalls writes to any other.
+        probe: () => writeToNewBucket().then(writeToNewBucket),
     });
     return { url, ...service };
 }
