@@ -31,7 +31,7 @@ export function addAuthRoutes(api, ctx) {
             createAccount(trx, { ...account, passwordHash }),
         );
         if (!userId) throw new Refusal('EMAIL_TAKEN');
-        return signIn(ctx, reply, userId);
+        return signIn(ctx, reply, { id: userId });
     });
 
     api.post('/auth/login', opensSession(credentials), async (request, reply) => {
@@ -46,8 +46,7 @@ export function addAuthRoutes(api, ctx) {
         }
         await guessesFromOneAddress.forgive(guesser);
         await guessesFromAnywhere.forgive(email);
-        if (user.suspendedAt) throw new Refusal('ACCOUNT_SUSPENDED');
-        return signIn(ctx, reply, user.id);
+        return signIn(ctx, reply, user);
     });
 
     api.post('/auth/refresh', opensSession(refreshBody), async (request, reply) => {

@@ -1,3 +1,4 @@
+import { lockRow } from '../../platform/locks.js';
 import { markChanged, transaction } from '../../platform/transaction.js';
 import { startOfToday } from './queries.js';
 
@@ -15,11 +16,8 @@ export async function noteActivity(ctx, viewer) {
 }
 
 export async function changeAccount(ctx, trx, userId, changes) {
-    const query = trx
-        .selectFrom('users')
-        .select(['displayName', 'photoId'])
-        .where('id', '=', userId);
-    const before = await ctx.dialect.lockRows(query).executeTakeFirstOrThrow();
+    const saved = await lockRow(ctx, trx, 'users', userId);
+    const before = { displayName: saved.displayName, photoId: saved.photoId };
     const { displayName = before.displayName, photoId = before.photoId, language } = changes;
     const after = { displayName, photoId };
     await trx

@@ -1,3 +1,4 @@
+import { Refusal } from '@expert-market/domain/errors';
 import { MEDIA_COOKIE } from '../../platform/authGuard.js';
 import { readAccount } from './queries.js';
 import { SESSION_SECONDS, startSession } from './sessions.js';
@@ -43,5 +44,7 @@ export async function describeSession({ db, tokens, config }, reply, session) {
 }
 
 /** The last step of every way to sign in. */
-export const signIn = async (ctx, reply, userId) =>
-    describeSession(ctx, reply, await startSession(ctx.db, userId));
+export async function signIn(ctx, reply, { id, suspendedAt }) {
+    if (suspendedAt) throw new Refusal('ACCOUNT_SUSPENDED');
+    return describeSession(ctx, reply, await startSession(ctx.db, id));
+}

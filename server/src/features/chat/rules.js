@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isInquiry } from '@expert-market/domain/chat';
 import { Refusal, invalidField } from '@expert-market/domain/errors';
 import { notFound } from '../../platform/errors.js';
+import { lockRow } from '../../platform/locks.js';
 import { afterCommit } from '../../platform/transaction.js';
 import { canSee } from '../../platform/visibility.js';
 import { attachMedia } from '../media/index.js';
@@ -16,10 +17,7 @@ export const tell = (trx, userIds, name, payload) =>
     afterCommit(trx, ({ realtime }) => userIds.forEach((id) => realtime.emitTo(id, name, payload)));
 
 /** Writers to one conversation take turns, which keeps its sequence and counts exact. */
-export const lockConversation = (ctx, trx, id) =>
-    ctx.dialect
-        .lockRows(trx.selectFrom('conversations').select('id').where('id', '=', id))
-        .execute();
+export const lockConversation = (ctx, trx, id) => lockRow(ctx, trx, 'conversations', id);
 
 export const updateMembers = (trx, match) =>
     trx.updateTable('conversationMembers').where((eb) => eb.and(match));

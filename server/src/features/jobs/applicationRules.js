@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@expert-market/domain/errors';
+import { lockRow } from '../../platform/locks.js';
 import { attachMedia } from '../media/index.js';
 import { notify } from '../notifications/index.js';
 import { stateNow } from './answers.js';
 import { readApplication } from './applicationQueries.js';
 import { findJob } from './jobQueries.js';
-import { lockJob } from './jobRules.js';
 
 export async function applyToJob(ctx, trx, viewer, jobId, { note, attachmentId = null }) {
-    await lockJob(ctx, trx, jobId);
+    // Held, so that the job cannot close or go between these checks and the insert.
+    await lockRow(ctx, trx, 'jobs', jobId);
     const job = await findJob(trx, viewer, jobId);
     if (job.posterId === viewer.id) throw new Refusal('OWN_JOB');
     if (stateNow(job) === 'closed') throw new Refusal('JOB_CLOSED');
@@ -39,8 +40,7 @@ export async function applyToJob(ctx, trx, viewer, jobId, { note, attachmentId =
 }
 
 export async function setApplicationState(ctx, trx, viewer, id, state) {
-    const row = trx.selectFrom('applications').select('id').where('id', '=', id);
-    await ctx.dialect.lockRows(row).execute();
+    await lockRow(ctx, trx, 'applications', id);
     const application = await readApplication(trx, viewer, id);
     const isApplicant = application.applicantId === viewer.id;
     if (isApplicant !== (state === 'withdrawn')) throw new Refusal('FORBIDDEN');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal, invalidField } from '@expert-market/domain/errors';
 import { isOrdered } from '@expert-market/domain/fields';
-import { notFound } from '../../platform/errors.js';
+import { lockRow } from '../../platform/locks.js';
 import { markChanged } from '../../platform/transaction.js';
 import { currencyOfCountry } from '../catalog/index.js';
 import { requirePlace } from '../places/index.js';
@@ -43,12 +43,6 @@ export async function postJob(ctx, trx, viewer, fields, createdAt = new Date().t
     return readJob(trx, viewer, id);
 }
 
-/** Holds a job's row, so that it cannot close or go between a check and the write that follows. */
-export const lockJob = ({ dialect }, trx, id) =>
-    dialect
-        .lockRows(trx.selectFrom('jobs').select(['posterId', 'deletedAt']).where('id', '=', id))
-        .executeTakeFirstOrThrow(notFound);
-
 export async function findOwnJob(db, viewer, id) {
     const job = await findJob(db, viewer, id);
     if (job.posterId !== viewer.id) throw new Refusal('FORBIDDEN');
@@ -56,7 +50,7 @@ export async function findOwnJob(db, viewer, id) {
 }
 
 export async function changeJob(ctx, trx, viewer, id, changes) {
-    await lockJob(ctx, trx, id);
+    await lockRow(ctx, trx, 'jobs', id);
     const before = await findOwnJob(trx, viewer, id);
     const after = { ...before, ...changes };
     const derived = derivedColumns(after);
@@ -88,7 +82,7 @@ export async function removeJobs(trx, match) {
 }
 
 export async function deleteJob(ctx, trx, viewer, id) {
-    const { posterId, deletedAt } = await lockJob(ctx, trx, id);
+    const { posterId, deletedAt } = await lockRow(ctx, trx, 'jobs', id);
     const isRepeat = deletedAt && posterId === viewer.id;
     if (isRepeat) return;
     await findOwnJob(trx, viewer, id);

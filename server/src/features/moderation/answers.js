@@ -2,6 +2,7 @@ import { id, timestamp } from '@expert-market/domain/fields';
 import { newReport, reportAction, reportState } from '@expert-market/domain/moderation';
 import * as z from 'zod';
 import { mediaAnswer } from '../media/index.js';
+import { credentialAnswer } from '../profiles/index.js';
 
 const person = z.object({ id, displayName: z.string() });
 
@@ -32,8 +33,6 @@ export const verificationCase = z.object({
     id,
     createdAt: timestamp,
     person: person.extend({ titles: z.array(z.string()) }),
-    credentials: z.array(
-        z.object({ id, title: z.string(), issuer: z.string(), year: z.int().nullable() }),
-    ),
+    credentials: z.array(credentialAnswer),
     document: mediaAnswer.nullable(),
 });

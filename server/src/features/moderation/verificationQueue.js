@@ -1,9 +1,9 @@
 import { Refusal } from '@expert-market/domain/errors';
-import { notFound } from '../../platform/errors.js';
+import { lockRow } from '../../platform/locks.js';
 import { newestFirst } from '../../platform/pages.js';
-import { markChanged } from '../../platform/transaction.js';
 import { readMedia } from '../media/index.js';
 import { notify } from '../notifications/index.js';
+import { setBadge } from '../profiles/index.js';
 import { recordDecision } from './decisions.js';
 
 export async function listPendingRequests(db, moderator, page) {
@@ -44,14 +44,7 @@ async function decideVerification(ctx, trx, { id, userId }, { state, reason = nu
         .set({ state, reason })
         .where('id', '=', id)
         .execute();
-    if (state === 'approved') {
-        await trx
-            .updateTable('profiles')
-            .set({ verified: true })
-            .where('userId', '=', userId)
-            .execute();
-        markChanged(trx, userId);
-    }
+    if (state === 'approved') await setBadge(trx, userId, true);
     await notify(ctx, trx, {
         userId,
         actorId: null,
@@ -62,8 +55,7 @@ async function decideVerification(ctx, trx, { id, userId }, { state, reason = nu
 }
 
 export async function decideRequest(ctx, trx, moderator, id, decision) {
-    const query = trx.selectFrom('verificationRequests').selectAll().where('id', '=', id);
-    const request = await ctx.dialect.lockRows(query).executeTakeFirstOrThrow(notFound);
+    const request = await lockRow(ctx, trx, 'verificationRequests', id);
     if (request.userId === moderator.id) throw new Refusal('OWN_CASE');
     if (request.state !== 'pending') throw new Refusal('ALREADY_DECIDED');
     await decideVerification(ctx, trx, request, decision);

@@ -77,8 +77,7 @@ export default function passwordsPlugin(api, ctx) {
                 return found;
             });
             if (!user) throw invalidField('code', 'WRONG_CODE');
-            if (user.suspendedAt) throw new Refusal('ACCOUNT_SUSPENDED');
-            return signIn(ctx, reply, user.id);
+            return signIn(ctx, reply, user);
         },
     );
 

@@ -21,6 +21,13 @@ export const ownProfileAnswer = z.object({
 
 const optionalText = z.string().nullable();
 
+export const credentialAnswer = z.object({
+    id,
+    title: z.string(),
+    issuer: z.string(),
+    year: z.int().nullable(),
+});
+
 export const publicProfileAnswer = ownProfileAnswer.extend({
     id,
     displayName: z.string(),
@@ -47,7 +54,5 @@ export const publicProfileAnswer = ownProfileAnswer.extend({
             position: z.int(),
         }),
     ),
-    credentials: z.array(
-        z.object({ id, title: z.string(), issuer: z.string(), year: z.int().nullable() }),
-    ),
+    credentials: z.array(credentialAnswer),
 });

@@ -1,2 +1,2 @@
-export { ownProfileAnswer } from './answers.js';
-export { lockProfile, readOwnProfile } from './queries.js';
+export { credentialAnswer, ownProfileAnswer } from './answers.js';
+export { lockProfile, readOwnProfile, setBadge } from './queries.js';

@@ -1,4 +1,5 @@
 import { notFound } from '../../platform/errors.js';
+import { markChanged } from '../../platform/transaction.js';
 import { visibleTo } from '../../platform/visibility.js';
 import { mediaUrl, thumbnailUrl } from '../media/index.js';
 import { ownProfileAnswer } from './answers.js';
@@ -20,6 +21,11 @@ export const readOwnProfile = (db, userId) =>
 /** Also makes concurrent writes to one profile take turns. */
 export const lockProfile = (ctx, trx, userId) =>
     ctx.dialect.lockRows(selectOwnProfile(trx, userId)).executeTakeFirstOrThrow(notFound);
+
+export async function setBadge(trx, userId, verified) {
+    await trx.updateTable('profiles').set({ verified }).where('userId', '=', userId).execute();
+    markChanged(trx, userId);
+}
 
 export const readSection = (db, table, profileId) =>
     db

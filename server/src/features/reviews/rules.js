@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Refusal } from '@expert-market/domain/errors';
 import { averageOf } from '@expert-market/domain/reviews';
 import { notFound } from '../../platform/errors.js';
+import { lockRow } from '../../platform/locks.js';
 import { markChanged } from '../../platform/transaction.js';
 import { canSee } from '../../platform/visibility.js';
 import { notify } from '../notifications/index.js';
@@ -51,8 +52,7 @@ export async function addReview(ctx, trx, viewer, { revieweeId, stars, text }) {
 }
 
 async function lockOwnReview(ctx, trx, viewer, id) {
-    const query = trx.selectFrom('reviews').selectAll().where('id', '=', id);
-    const review = await ctx.dialect.lockRows(query).executeTakeFirstOrThrow(notFound);
+    const review = await lockRow(ctx, trx, 'reviews', id);
     // Deleting a hidden review would let its author post it afresh.
     if (review.reviewerId !== viewer.id || review.hiddenAt) throw new Refusal('FORBIDDEN');
     return review;

@@ -66,8 +66,7 @@ export default function samplesPlugin(api, ctx) {
                 throw new Refusal('FORBIDDEN');
             const user = await findBySubject(ctx.db, SAMPLE_SUBJECT + body.role);
             if (!user) throw new Refusal('NOT_FOUND');
-            if (user.suspendedAt) throw new Refusal('ACCOUNT_SUSPENDED');
-            return signIn(ctx, reply, user.id);
+            return signIn(ctx, reply, user);
         },
     );
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@expert-market/domain/errors';
+import { lockRow } from '../../platform/locks.js';
 import { markChanged } from '../../platform/transaction.js';
 import { currencyOfCountry } from '../catalog/index.js';
 import { releaseMedia, replaceMedia } from '../media/index.js';
@@ -37,10 +38,8 @@ export async function postItem(ctx, trx, viewer, fields, createdAt = new Date().
     return readItem(trx, viewer, id);
 }
 
-async function lockOwnItem({ dialect }, trx, viewer, id) {
-    await dialect
-        .lockRows(trx.selectFrom('showcaseItems').select('id').where('id', '=', id))
-        .execute();
+async function lockOwnItem(ctx, trx, viewer, id) {
+    await lockRow(ctx, trx, 'showcaseItems', id);
     const item = await readItem(trx, viewer, id);
     if (item.ownerId !== viewer.id) throw new Refusal('FORBIDDEN');
     return item;

@@ -117,8 +117,7 @@ export default function socialSignInPlugin(api, ctx) {
             const user = await transaction(ctx, (trx) =>
                 accountFor(trx, attempt, { language: body.language }),
             );
-            if (user.suspendedAt) throw new Refusal('ACCOUNT_SUSPENDED');
-            return signIn(ctx, reply, user.id);
+            return signIn(ctx, reply, user);
         },
     );
 

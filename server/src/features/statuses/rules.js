@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@expert-market/domain/errors';
 import { MAX_LIVE_STATUSES, STATUS_LIFETIME_MS } from '@expert-market/domain/statuses';
-import { notFound } from '../../platform/errors.js';
+import { lockRow } from '../../platform/locks.js';
 import { transaction } from '../../platform/transaction.js';
 import { attachMedia, releaseMedia } from '../media/index.js';
 import { notify } from '../notifications/index.js';
@@ -11,9 +11,7 @@ const EXPIRY_BATCH_SIZE = 500;
 
 export async function postStatus(ctx, trx, viewer, { mediaId, caption }) {
     const ownerId = viewer.id;
-    await ctx.dialect
-        .lockRows(trx.selectFrom('users').select('id').where('id', '=', ownerId))
-        .execute();
+    await lockRow(ctx, trx, 'users', ownerId);
     const live = await liveStatuses(trx, viewer)
         .select('mediaId')
         .where('ownerId', '=', ownerId)
@@ -41,8 +39,7 @@ export async function postStatus(ctx, trx, viewer, { mediaId, caption }) {
 export const recordView = (ctx, viewer, statusId) =>
     transaction(ctx, async (trx) => {
         // Held, so that the Status cannot be deleted between this check and the insert.
-        const status = trx.selectFrom('statuses').select('id').where('id', '=', statusId);
-        await ctx.dialect.lockRows(status).executeTakeFirstOrThrow(notFound);
+        await lockRow(ctx, trx, 'statuses', statusId);
         const { ownerId } = await findLiveStatus(trx, viewer, statusId);
         if (ownerId === viewer.id) return;
         const firstView = await trx

@@ -5,9 +5,9 @@ import { id, listOf, pageQuery, timestamp } from '@expert-market/domain/fields';
 import { verificationRequest } from '@expert-market/domain/profileSections';
 import * as z from 'zod';
 import { newestFirst } from '../../platform/pages.js';
-import { createOnce, markChanged } from '../../platform/transaction.js';
+import { createOnce } from '../../platform/transaction.js';
 import { attachMedia, mediaUrl, releaseMedia } from '../media/index.js';
-import { lockProfile } from '../profiles/index.js';
+import { lockProfile, setBadge } from '../profiles/index.js';
 
 const requestAnswer = z.object({
     id,
@@ -48,14 +48,7 @@ async function askForBadge(ctx, trx, userId, documentId) {
     return describe(request);
 }
 
-async function clearBadge(trx, { userId }) {
-    await trx
-        .updateTable('profiles')
-        .set({ verified: false })
-        .where('userId', '=', userId)
-        .execute();
-    markChanged(trx, userId);
-}
+const clearBadge = (trx, { userId }) => setBadge(trx, userId, false);
 
 export default function verificationPlugin(api, ctx) {
     api.post(
