@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { assertRefused, eventually } from '../testing/client.js';
 import { startWatchedServer } from './outcomes.js';
 import { sendEvent } from './wire.js';
@@ -92,5 +93,21 @@ test('a broken packet ends its own link and no other', async () => {
         await eventually(() => assert.ok(socket.disconnected, packet));
     }
     assert.deepEqual(await bystander.emitWithAck('map:unwatch'), {});
+    await server.assertUnharmed();
+});
+
+test('a socket that never reads is dropped before its events pile up', async () => {
+    const sleeper = await server.signUp();
+    const socket = await sleeper.connect();
+    const { conn } = server.ctx.realtime.io.sockets.sockets.get(socket.id);
+    const ended = once(conn, 'close');
+    const { ws } = socket.io.engine.transport;
+    ws.pause();
+    for (let sent = 0; sent < 10_000 && conn.readyState === 'open'; sent++) {
+        server.ctx.realtime.emitTo(sleeper.id, 'filler', 'x'.repeat(10_000));
+        await nextTurn();
+    }
+    assert.equal((await ended)[0], 'forced close');
+    ws.terminate();
     await server.assertUnharmed();
 });

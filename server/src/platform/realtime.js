@@ -6,6 +6,7 @@ import { createReconnections } from './reconnections.js';
 import { personOf } from './viewers.js';
 
 const MAX_EVENT_BYTES = 64 * 1024;
+const MAX_UNREAD_PACKETS = 2000;
 const roomOf = (userId) => `user:${userId}`;
 
 export async function openRealtime(ctx) {
@@ -61,6 +62,12 @@ export async function openRealtime(ctx) {
             socket.claims.expiresAt - Date.now(),
         );
         socket.on('disconnect', () => clearTimeout(expiry));
+
+        // What a client does not read waits in memory. It catches up when it reconnects.
+        const { conn } = socket;
+        conn.on('packetCreate', () => {
+            if (conn.writeBuffer.length > MAX_UNREAD_PACKETS) conn.close(true);
+        });
 
         // One at a time, so that events take effect in the order in which they were sent.
         let previous = Promise.resolve();
