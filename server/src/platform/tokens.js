@@ -1,6 +1,8 @@
 import { SignJWT, jwtVerify } from 'jose';
 import { LRUCache } from 'lru-cache';
 
+const REMEMBERED_MS = 60_000;
+
 /** Signs and checks tokens. The audience keeps a token for one use from serving another. */
 export function createTokens(secret) {
     const verified = new LRUCache({ max: 20_000 });
@@ -10,6 +12,8 @@ export function createTokens(secret) {
         const { sub, aud, exp, ...claims } = payload;
         const result = { ...claims, userId: sub, audience: aud, expiresAt: exp * 1000 };
         verified.set(token, result);
+        // The cache's own expiry would cost every request a look at the clock.
+        setTimeout(() => verified.delete(token), REMEMBERED_MS).unref();
         return result;
     }
 
