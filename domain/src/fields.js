@@ -18,22 +18,32 @@ function problemOf(issue) {
 // Every schema reports `CODE` or `CODE:limit`, so a form and the server word a problem alike.
 z.config({ customError: problemOf });
 
+const MAX_PROBLEMS = 100;
+
 /** Parses a value, or throws the refusal that names each bad field. */
 export function parseOrRefuse(schema, value) {
     const { data, error } = schema.safeParse(value);
     if (!error) return data;
-    const problems = error.issues.map(({ path, message }) => [path.join('.'), message]);
+    const problems = error.issues
+        .slice(0, MAX_PROBLEMS)
+        .map(({ path, message }) => [path.join('.'), message]);
     throw new Refusal('INVALID_INPUT', Object.fromEntries(problems.reverse()));
 }
 
 // PostgreSQL cannot store NUL, and neither database keeps half a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
+const PILE_OF_ACCENTS = /[\p{M}\uff9e\uff9f]{31}/u;
+
+/** Normalizing a pile of accents takes quadratic time, so one past `max` is left to be refused. */
+export const normalizedUpTo = (max, form) => (value) =>
+    value.length > max && PILE_OF_ACCENTS.test(value) ? value : value.normalize(form);
+
 export const text = (max, min = 0) =>
     z
         .string()
         .trim()
-        .normalize('NFC')
+        .overwrite(normalizedUpTo(max, 'NFC'))
         .min(min)
         .max(max)
         .refine((value) => !UNSTORABLE.test(value), 'INVALID');

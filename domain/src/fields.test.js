@@ -21,6 +21,23 @@ test('text keeps emoji and refuses what a database cannot store', () => {
     refuses(profileChanges, { bio: 'a\ud83d' }, { bio: 'INVALID' });
 });
 
+test('a pile of accents is refused without being normalized, which would take seconds', (t) => {
+    const normalize = t.mock.method(String.prototype, 'normalize');
+    const pile = `a${'\u0301\u0316'.repeat(30_000)}`;
+    refuses(profileChanges, { bio: pile }, { bio: 'TOO_LONG:1000' });
+    refuses(registration, { email: 'a@example.com', password: pile }, { password: 'TOO_LONG:200' });
+    assert.equal(normalize.mock.callCount(), 0);
+    const decomposed = 'e\u0301'.repeat(1000);
+    assert.equal(parseOrRefuse(profileChanges, { bio: decomposed }).bio, 'é'.repeat(1000));
+});
+
+test('a refusal names at most a hundred fields', () => {
+    assert.throws(
+        () => parseOrRefuse(filterQuery, { category: '1,'.repeat(2000) }),
+        ({ fields }) => Object.keys(fields).length === 100,
+    );
+});
+
 test('filters survive the trip through a query string, and zero is a price', () => {
     const filters = { category: ['legal', 'trades'], priceMax: 0, verified: true, years: 5 };
     assert.deepEqual(parseOrRefuse(filterQuery, toQuery({ ...filters, q: '' })), filters);

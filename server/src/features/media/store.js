@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { normalizedUpTo } from '@expert-market/domain/fields';
 import { isDocumentPurpose } from '@expert-market/domain/media';
 import { fileKey, thumbnailKey } from './keys.js';
 import { prepareUpload } from './prepare.js';
@@ -8,11 +9,12 @@ import { discardMedia } from './removal.js';
 import { withWorkFile } from './workFolders.js';
 
 const MAX_NAME_LENGTH = 100;
+const normalize = normalizedUpTo(MAX_NAME_LENGTH, 'NFC');
 
 /** Ends in the type that the contents have, and holds nothing that could disguise it. */
 function safeName(fileName = '', extension) {
     const stem = path.win32.parse(fileName).name.replace(/[\p{C}<>:"|?*]/gu, '');
-    const shortened = [...stem.normalize('NFC').trim()].slice(0, MAX_NAME_LENGTH).join('');
+    const shortened = [...normalize(stem).trim()].slice(0, MAX_NAME_LENGTH).join('');
     return `${shortened || 'document'}.${extension}`;
 }
 
