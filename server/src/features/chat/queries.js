@@ -60,22 +60,34 @@ const lastShownSeq = (eb) =>
         .orderBy('seq', 'desc')
         .limit(eb.lit(1));
 
-export async function readConversations(db, viewer, { page, undelivered }) {
-    const listed = selectMemberships(db, viewer)
+async function readListed(db, viewer, ids) {
+    if (ids.length === 0) return [];
+    const rows = await selectMemberships(db, viewer)
         .leftJoin('messages as last', (join) =>
             join
                 .onRef('last.conversationId', '=', 'mine.conversationId')
                 .on('last.seq', '=', lastShownSeq),
         )
         .select(['last.senderId', 'last.kind', 'last.body', 'last.erasedAt'])
-        .where('mine.listedAt', 'is not', null)
-        .$if(Boolean(undelivered), (query) =>
-            query.whereRef('mine.deliveredSeq', '<', 'mine.listedSeq'),
-        );
-    const { items, nextPage } = await newestFirst(listed, page, [
-        'mine.listedAt',
-        'mine.conversationId',
-    ]);
+        .where('mine.conversationId', 'in', ids)
+        .execute();
+    return rows.sort((a, b) => ids.indexOf(a.conversationId) - ids.indexOf(b.conversationId));
+}
+
+export async function readConversations(db, viewer, { page, undelivered }) {
+    // The page is chosen first. In one query, PostgreSQL would join all of a person's chats.
+    const listed = db
+        .selectFrom('conversationMembers')
+        .select(['listedAt', 'conversationId'])
+        .where('userId', '=', viewer.id)
+        .where('listedAt', 'is not', null)
+        .$if(Boolean(undelivered), (query) => query.whereRef('deliveredSeq', '<', 'listedSeq'));
+    const { items, nextPage } = await newestFirst(listed, page, ['listedAt', 'conversationId']);
+    const rows = await readListed(
+        db,
+        viewer,
+        items.map((item) => item.conversationId),
+    );
     const { total } = await db
         .selectFrom('conversationMembers')
         .select((eb) => eb.fn.sum('unreadCount').as('total'))
@@ -83,7 +95,7 @@ export async function readConversations(db, viewer, { page, undelivered }) {
         .where((eb) => eb('unreadCount', '>', eb.lit(0)))
         .executeTakeFirstOrThrow();
     return {
-        items: items.map((row) => ({
+        items: rows.map((row) => ({
             ...describeConversation(row),
             lastMessage: describeLastMessage(row),
         })),
