@@ -2,10 +2,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import { constants as zlib } from 'node:zlib';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import manifest from '../../package.json' with { type: 'json' };
 import { openCatalog } from './features/catalog/index.js';
 import { addApiHeaders } from './platform/apiHeaders.js';
 import { guardRoutes } from './platform/authGuard.js';
@@ -13,6 +10,7 @@ import { CONNECTION_RULES } from './platform/connections.js';
 import { openContext } from './platform/context.js';
 import { notFound, replyWithFailure } from './platform/errors.js';
 import { scheduleHousekeeping } from './platform/housekeeping.js';
+import { describeRoutes } from './platform/openApi.js';
 import { useZodSchemas } from './platform/schemas.js';
 import { serveWebApp } from './platform/webApp.js';
 
@@ -29,12 +27,6 @@ const COMPRESSION = {
         chunkSize: 2048,
         params: { [zlib.BROTLI_PARAM_QUALITY]: 2, [zlib.BROTLI_PARAM_LGWIN]: 16 },
     },
-};
-
-const OPEN_API = {
-    info: { title: 'Expert Market', version: manifest.version },
-    components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-    security: [{ bearer: [] }],
 };
 
 /** Each folder under features/ with a plugin.js is loaded as `plugin(api, ctx)`. */
@@ -89,7 +81,7 @@ export async function buildApp(config) {
     app.addHook('onClose', ctx.close);
 
     await app.register(cookie);
-    await app.register(swagger, { openapi: OPEN_API, transform: jsonSchemaTransform });
+    await describeRoutes(app);
     await app.register((api) => serveApi(api, ctx), { prefix: '/api' });
     await app.register((site) => serveWebApp(site, config));
     ctx.realtime.io.attach(app.server);

@@ -112,6 +112,10 @@ test('the OpenAPI document describes requests from their schemas', async () => {
     const { paths } = await server.visitor.get('/openapi.json');
     const { schema } = paths['/api/me/profile'].patch.requestBody.content['application/json'];
     assert.equal(schema.properties.titles.maxItems, 5);
+    assert.deepEqual(paths['/api/auth/login'].post.security, []);
+    assert.equal(paths['/api/me'].get.security, undefined);
+    assert.deepEqual(Object.keys(paths['/api/me'].get.responses), ['200', '4XX']);
+    assert.equal(paths['/api/me'].delete.responses[200], undefined);
 });
 
 test('a bad setting is named', () => {
