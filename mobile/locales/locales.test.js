@@ -58,3 +58,9 @@ test('every key that the app names exists', () => {
 test('a French million takes the plural', () => {
     expect(i18n.t('person.years', { count: 1_000_000, lng: 'fr' })).toBe('1000000 ans');
 });
+
+test('a missing translation or an unknown language falls back to English', () => {
+    i18n.addResource('en', 'translation', 'onlyInEnglish', 'Hello');
+    expect(i18n.t('onlyInEnglish', { lng: 'sw' })).toBe('Hello');
+    expect(i18n.t('tabs.index', { lng: 'de' })).toBe('Map');
+});
