@@ -5,7 +5,7 @@ const onPlatform = (platform) => ({
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
     transformIgnorePatterns: [
-        '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@sentry|@gorhom|@shopify))',
+        '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@sentry|@gorhom))',
         '/node_modules/react-native-reanimated/plugin/',
     ],
 });
