@@ -11,8 +11,8 @@ import {
 } from './fields.js';
 import { MAX_YEARS } from './profiles.js';
 
-export const MIN_DISTANCE_KM = 1;
-export const MAX_DISTANCE_KM = 200;
+const MIN_DISTANCE_KM = 1;
+const MAX_DISTANCE_KM = 200;
 export const MAX_SEARCH_LENGTH = 100;
 
 const commaList = z

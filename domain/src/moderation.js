@@ -3,7 +3,7 @@ import { id, pageQuery, text } from './fields.js';
 
 export const REPORT_REASONS = ['spam', 'scam', 'harassment', 'inappropriate', 'fake', 'other'];
 
-export const reportTarget = z.enum(['profile', 'job', 'item', 'review', 'status', 'message']);
+const reportTarget = z.enum(['profile', 'job', 'item', 'review', 'status', 'message']);
 export const reportState = z.enum(['open', 'resolved']);
 export const reportAction = z.enum(['hide', 'restore', 'dismiss', 'suspend', 'reinstate']);
 

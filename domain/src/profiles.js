@@ -3,8 +3,8 @@ import { accountChanges } from './accounts.js';
 import { amount, categoryKey, currency, isOrdered, text } from './fields.js';
 
 export const MAX_TITLES = 5;
-export const MAX_CATEGORIES = 5;
-export const MAX_BIO_LENGTH = 1000;
+const MAX_CATEGORIES = 5;
+const MAX_BIO_LENGTH = 1000;
 export const MAX_YEARS = 60;
 
 const withoutRepeats = (values) => [...new Set(values)];

@@ -6,7 +6,7 @@ const events = new EventEmitter().setMaxListeners(0);
 const socket = { connected: true };
 
 export const CHAT_ID = 'chat';
-export const PARTNER_ID = 'partner';
+const PARTNER_ID = 'partner';
 
 const describeConversation = () => ({
     id: CHAT_ID,

@@ -4,7 +4,7 @@ import { isDiskFull } from '../platform/errors.js';
 const DATABASE_ADVICE = 'Check DATABASE_URL, and that PostgreSQL is running.';
 
 /** A plain message for what the operator can put right. Undefined for a fault of the program's. */
-export function explainFailure(error) {
+function explainFailure(error) {
     if (error instanceof OperatorError) return error.message;
     // A host name with several addresses fails once for each.
     if (error instanceof AggregateError) return explainFailure(error.errors[0]);

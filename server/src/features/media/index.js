@@ -1,5 +1,5 @@
 export { allowMediaAccess, ownerIsVisible } from './access.js';
-export { describeMedia, mediaAnswer, mediaUrl, readMedia, thumbnailUrl } from './answers.js';
+export { mediaAnswer, mediaUrl, readMedia, thumbnailUrl } from './answers.js';
 export { attachMedia, releaseMedia, replaceMedia } from './attachments.js';
 export { storageKeysOf } from './keys.js';
 export { storeMedia } from './store.js';

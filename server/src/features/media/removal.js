@@ -2,7 +2,7 @@ import { storageKeysOf } from './keys.js';
 
 const BATCH_SIZE = 200;
 // Longer than an Idempotency-Key is kept, so that a retry is never given a file that was swept.
-export const UNATTACHED_DAYS = 3;
+const UNATTACHED_DAYS = 3;
 
 /** Files go first: while its row remains, a file that could not be deleted is tried again. */
 export async function deleteMedia({ db, storage }, rows) {

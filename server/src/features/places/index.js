@@ -1,7 +1,6 @@
 import { invalidField } from '@expert-market/domain/errors';
 import { getPlace } from './places.js';
 
-export { countryName } from './countries.js';
 export { citiesAcross } from './inView.js';
 export { citiesAbove, getPlace, nearestPlace } from './places.js';
 
