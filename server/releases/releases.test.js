@@ -4,7 +4,7 @@ import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import * as tar from 'tar';
-import { createDataStore } from '../src/testing/dataStore.js';
+import { ON_DISK, createDataStore } from '../src/testing/dataStore.js';
 import { readAllPages } from '../src/testing/listings.js';
 import { device } from '../src/testing/nativeModules.js';
 import { loadApp } from '../src/testing/phoneApp.js';
@@ -15,16 +15,7 @@ import { runCommand } from './sampleLives.js';
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 const CONTENT_TYPES = { photo: 'image/jpeg', video: 'video/mp4', audio: 'audio/mp4' };
 // A bucket refuses requests from a clock that has been set back.
-const NO_SHARED_SERVICES = Object.fromEntries(
-    [
-        'REDIS_URL',
-        'S3_BUCKET',
-        'S3_ENDPOINT',
-        'S3_REGION',
-        'S3_ACCESS_KEY_ID',
-        'S3_SECRET_ACCESS_KEY',
-    ].map((name) => [name, '']),
-);
+const NO_SHARED_SERVICES = { ...ON_DISK, REDIS_URL: '' };
 
 const WAYS_TO_OPEN = {
     async 'data folder'(folder, env) {
