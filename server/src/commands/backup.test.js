@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdtemp, readFile, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
+import pg from 'pg';
 import { fillSampleWorld } from '../features/samples/index.js';
 import { readConfig } from '../platform/config.js';
 import { openData } from '../platform/context.js';
@@ -140,4 +143,33 @@ test('nothing is overwritten, and a damaged or incomplete backup is not taken fo
     await rm(path.join(env.DATA_DIR, 'media'), { recursive: true });
     await assertFails(env, ['backup', `${file}.2`], /2 media files are not in storage/);
     assert.ok((await readdir(folder)).every((name) => !name.includes('staging')));
+});
+
+test('on PostgreSQL, tables in the schema of their role are backed up like those in public', async () => {
+    const source = await emptyPlace();
+    if (source.DATABASE_URL) {
+        const client = new pg.Client(source.DATABASE_URL);
+        await client.connect();
+        await client.query('create schema authorization current_user').finally(() => client.end());
+    }
+    await succeed(source, 'seed', '--experts', '5');
+    const [file, target] = [path.join(folder, 'schema.tar.gz'), await emptyPlace('sqlite')];
+    await succeed(source, 'backup', file);
+    await succeed(target, 'restore', file);
+    const restored = await contentsOf(target);
+    assert.ok(restored.users.length >= 5);
+    assert.deepEqual(restored, await contentsOf(source));
+});
+
+test('an interrupted backup or restore leaves no unpacked copy behind', async () => {
+    const parent = await mkdtemp(path.join(folder, 'interrupted-'));
+    const endless = `
+        import { withStaging } from '${new URL('./backupLayout.js', import.meta.url)}';
+        await withStaging(process.argv[1], () => new Promise(() => setInterval(console.log, 10)));`;
+    const child = spawn(process.execPath, ['--input-type=module', '-e', endless, parent]);
+    await once(child.stdout, 'data');
+    assert.equal((await readdir(parent)).length, 1);
+    child.kill('SIGINT');
+    assert.deepEqual(await once(child, 'exit'), [null, 'SIGINT']);
+    assert.deepEqual(await readdir(parent), []);
 });

@@ -1,8 +1,10 @@
 // A backup is a gzipped tar of manifest.json, tables/<name>.jsonl and media/<storage key>.
-import { mkdtemp, rm } from 'node:fs/promises';
+import { rmSync } from 'node:fs';
+import { mkdtemp } from 'node:fs/promises';
 import path from 'node:path';
 
 export const FORMAT = 'expert-market-backup-1';
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM'];
 
 export const manifestFile = (folder) => path.join(folder, 'manifest.json');
 export const tableFile = (folder, table) => path.join(folder, 'tables', `${table}.jsonl`);
@@ -16,17 +18,27 @@ export const summarize = ({ rows, files }) =>
 /** Lends `work` a private folder inside `parent`, for a backup's contents while they are unpacked. */
 export async function withStaging(parent, work) {
     const folder = await mkdtemp(path.join(parent, '.expert-market-staging-'));
+    function remove() {
+        STOP_SIGNALS.forEach((signal) => process.off(signal, removeAndStop));
+        rmSync(folder, { recursive: true, force: true, maxRetries: 3 });
+    }
+    function removeAndStop(signal) {
+        remove();
+        process.kill(process.pid, signal);
+    }
+    STOP_SIGNALS.forEach((signal) => process.on(signal, removeAndStop));
     try {
         return await work(folder);
     } finally {
-        await rm(folder, { recursive: true, force: true });
+        remove();
     }
 }
 
 /** Every table of ours, each after the tables that it refers to. */
 export async function listTables(db, dialect) {
+    const ours = await dialect.currentSchema(db);
     const tables = (await db.introspection.getTables()).filter(
-        ({ isView, schema = 'public' }) => !isView && schema === 'public',
+        ({ isView, schema }) => !isView && schema === ours,
     );
     const references = await dialect.listReferences(db);
     const ordered = new Set();

@@ -63,6 +63,7 @@ function sqlite({ DATA_DIR }) {
         async *readAllRows(_connection, table) {
             yield* database.prepare(`select * from "${table}"`).iterate();
         },
+        currentSchema: async () => undefined,
         listReferences: (db) =>
             rowsOf(
                 sql`select name as child, "table" as parent
@@ -111,11 +112,14 @@ function postgres(config, log) {
             } while (rows.length > 0);
             await sql`close all_rows`.execute(connection);
         },
+        currentSchema: async (db) =>
+            (await rowsOf(sql`select current_schema() as name`, db))[0].name,
         listReferences: (db) =>
             rowsOf(
                 sql`select child.relname as child, parent.relname as parent from pg_constraint
                     join pg_class child on child.oid = conrelid
-                    join pg_class parent on parent.oid = confrelid`,
+                    join pg_class parent on parent.oid = confrelid
+                    where child.relnamespace = (select oid from pg_namespace where nspname = current_schema())`,
                 db,
             ),
         resumeSerialKey: (trx, table, column) =>
