@@ -235,7 +235,7 @@ test('a link carries view and filters but not the sender’s point, and both sur
     await expectCount(receiver, 3);
 });
 
-test('the bundled base map needs no other host, and without its code the list stands in', async ({
+test('the bundled base map needs no other host, pins do not wait for it, and without WebGL the list stands in', async ({
     server,
     open,
 }) => {
@@ -250,6 +250,16 @@ test('the bundled base map needs no other host, and without its code the list st
 
     await page.route('**/webMap-*.js', (route) => route.abort());
     await page.goto(mapPath(NAIROBI, 12.5));
+    await pin(page, 'Achieng').click();
+    await expect(preview(page)).toContainText('Achieng');
+    await expect(canvas(page)).toHaveCount(0);
+    await page.context().setOffline(true);
+    await page.unrouteAll();
+    await page.context().setOffline(false);
+    await mapReady(page);
+
+    await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+    await page.reload();
     await expect(shown(page, /The map could not be drawn/)).toBeVisible();
     await expect.poll(() => listedNames(page)).toEqual(['Achieng']);
 });

@@ -9,7 +9,7 @@ export const mapColors = {
     town: '#FBF0D5',
     grid: '#CDD5DC',
     ring: '#8DB8F0',
-    band: 'rgba(0, 105, 236, 0.028)',
+    band: 'rgba(0, 105, 236, 0.06)',
     area: 'rgba(0, 105, 236, 0.16)',
     reach: 'rgba(0, 105, 236, 0.07)',
     halo: 'rgba(0, 105, 236, 0.2)',

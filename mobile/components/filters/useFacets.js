@@ -2,6 +2,7 @@ import { countFacets } from '@expert-market/domain/facets';
 import { toQuery } from '@expert-market/domain/filterQuery';
 import { bboxContains } from '@expert-market/domain/geo';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useDeferredValue } from 'react';
 import { fetchFacets, listsExperts } from '../../api/filters';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useDebounced } from '../../hooks/useDebounced';
@@ -29,6 +30,8 @@ export function useFacets({ surface, filters, bbox, savedPins }) {
         gcTime: 0,
         meta: { isTransient: true },
     });
+    // Deferred, so that every chip's new count is drawn in slices, and never holds up a drag.
+    const fetched = useDeferredValue(data);
 
     if (isOffline && savedPins && bbox) {
         const inView = savedPins.filter((pin) => bboxContains(bbox, pin.lat, pin.lng));
@@ -37,7 +40,7 @@ export function useFacets({ surface, filters, bbox, savedPins }) {
     }
     if (isOffline || isError) return {};
     return {
-        facets: data,
+        facets: fetched,
         total: asked === wanted && !isPlaceholderData ? data?.total : undefined,
     };
 }

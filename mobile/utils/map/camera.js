@@ -47,13 +47,19 @@ export function cameraToSplit({ bbox }, camera, size) {
     return cameraAt(fitted, Math.max(fitted.zoom, Math.floor(camera.zoom) + 1.01));
 }
 
-/** Where a point is on a map of this size, in points from its top left corner. */
-export function project({ lat, lng }, camera, { width, height }) {
+/** How far a point is from the middle of the map, in points, in the nearest copy of the world. */
+export function offsetFrom(camera, { lat, lng }) {
     const world = worldSize(camera.zoom);
     return {
-        x: width / 2 + (mercatorX(wrapLongitude(lng - camera.lng)) - mercatorX(0)) * world,
-        y: height / 2 + (mercatorY(lat) - mercatorY(camera.lat)) * world,
+        x: (mercatorX(wrapLongitude(lng - camera.lng)) - mercatorX(0)) * world,
+        y: (mercatorY(lat) - mercatorY(camera.lat)) * world,
     };
+}
+
+/** Where a point is on a map of this size, in points from its top left corner. */
+export function project(point, camera, { width, height }) {
+    const { x, y } = offsetFrom(camera, point);
+    return { x: width / 2 + x, y: height / 2 + y };
 }
 
 export function isInClear(point, camera, size) {

@@ -1,23 +1,29 @@
-import { createContext, useEffect, useRef, useState } from 'react';
+import { createContext, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useLanguage } from '../../../hooks/useFormat';
+import { useLateCode } from '../../../hooks/useLateCode';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { viewOf } from '../../../utils/map/camera';
 import { usePlaceLabels } from '../hooks/usePlaceLabels';
+import { createGround } from './web/ground';
+import { createMarkerLayer } from './web/markerLayer';
 
-export const WebMapContext = createContext(null);
+export const MarkerLayerContext = createContext(null);
 
 const loadWebMap = () => import('./web/webMap');
 
-/** See MapCanvas.js for the props. */
+/** See MapCanvas.js for the props. Markers and buttons work before the map's code has come. */
 export function MapCanvas(props) {
     const { camera, glide, size, viewer, radiusKm, area, children } = props;
     const { t } = useTranslation();
     const language = useLanguage();
     const { mapStyleUrl = null } = useCatalog();
     const container = useRef(null);
+    const code = useLateCode(loadWebMap);
+    const [ground] = useState(() => createGround(camera));
+    const [markers] = useState(() => createMarkerLayer(camera));
     const [map, setMap] = useState(null);
     const places = usePlaceLabels(mapStyleUrl ? null : viewOf(camera, size));
 
@@ -26,22 +32,43 @@ export function MapCanvas(props) {
     const onUnavailable = useStableCallback(props.onUnavailable);
     const cameraNow = useStableCallback(() => camera);
 
+    const onMove = useStableCallback((now) => {
+        ground.follow(now);
+        markers.follow(now);
+    });
+    useLayoutEffect(
+        () => container.current.append(ground.element, markers.element),
+        [ground, markers],
+    );
+    useLayoutEffect(() => {
+        if (!map) onMove(camera);
+    }, [camera, map, onMove]);
+
     useEffect(() => {
-        let isMounted = true;
+        if (!code) return undefined;
         let created;
-        loadWebMap()
-            .then(({ createWebMap }) => {
-                if (!isMounted) return;
-                created = createWebMap(container.current, { camera: cameraNow(), onRest, onPress });
+        // In a task of its own, so that the markers do not wait for it.
+        const timer = setTimeout(() => {
+            const options = {
+                camera: cameraNow(),
+                markers: markers.element,
+                onMove,
+                onRest,
+                onPress,
+            };
+            try {
+                created = code.createWebMap(container.current, options);
                 setMap(created);
-            })
-            // The code could not be fetched, or the browser has no WebGL.
-            .catch(() => onUnavailable());
+            } catch {
+                // The browser has no WebGL.
+                onUnavailable();
+            }
+        });
         return () => {
-            isMounted = false;
+            clearTimeout(timer);
             created?.remove();
         };
-    }, [cameraNow, onPress, onRest, onUnavailable]);
+    }, [cameraNow, code, markers, onMove, onPress, onRest, onUnavailable]);
 
     const label = t('map.canvas');
     useEffect(() => map?.setLabel(label), [map, label]);
@@ -59,8 +86,8 @@ export function MapCanvas(props) {
 
     return (
         <View style={StyleSheet.absoluteFill}>
-            <div ref={container} style={{ flex: 1 }} />
-            {map && <WebMapContext value={map}>{children}</WebMapContext>}
+            <div ref={container} style={{ flex: 1, position: 'relative', overflow: 'hidden' }} />
+            <MarkerLayerContext value={markers}>{children}</MarkerLayerContext>
         </View>
     );
 }

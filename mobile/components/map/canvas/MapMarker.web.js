@@ -1,6 +1,6 @@
 import { use, useLayoutEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
-import { WebMapContext } from './MapCanvas.web';
+import { MarkerLayerContext } from './MapCanvas.web';
 
 /** See MapMarker.js for the props. */
 export function MapMarker({
@@ -13,11 +13,11 @@ export function MapMarker({
     onPress,
     children,
 }) {
-    const map = use(WebMapContext);
-    const [marker] = useState(() => map.createMarker({ isControl: Boolean(onPress) }));
+    const markers = use(MarkerLayerContext);
+    const [marker] = useState(() => markers.createMarker({ isControl: Boolean(onPress) }));
 
     useLayoutEffect(() => {
-        marker.place({ lat, lng, label, layer, standingHeight, isLeaving });
+        marker.place({ lat, lng, label, order: layer, standingHeight, isLeaving });
     }, [marker, lat, lng, label, layer, standingHeight, isLeaving]);
     useLayoutEffect(() => marker.show(), [marker]);
     useLayoutEffect(() => marker.onPress(onPress), [marker, onPress]);

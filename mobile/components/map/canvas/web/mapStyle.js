@@ -3,9 +3,6 @@ import { mapColors } from '../../../../constants/mapTheme';
 import { colors, fonts } from '../../../../constants/theme';
 import { collection } from './overlays';
 
-export const GRID_IMAGE = 'grid';
-const GRID_PIXELS = 64;
-
 /** The bundled coast is true to a few kilometres, so it fades before it could put a pin at sea. */
 const COAST = { from: 8.5, to: 10 };
 const fadingCoast = (far, near) => [
@@ -28,19 +25,6 @@ const lettering = (color) => ({
     'text-halo-color': mapColors.land,
     'text-halo-width': 1.5,
 });
-
-/** One square of the ground's pattern, which shows movement where there is nothing else to see. */
-export function drawGrid() {
-    const canvas = Object.assign(document.createElement('canvas'), {
-        width: GRID_PIXELS,
-        height: GRID_PIXELS,
-    });
-    const pen = canvas.getContext('2d', { willReadFrequently: true });
-    pen.fillStyle = mapColors.grid;
-    pen.arc(GRID_PIXELS / 2, GRID_PIXELS / 2, 2.6, 0, 2 * Math.PI);
-    pen.fill();
-    return pen.getImageData(0, 0, GRID_PIXELS, GRID_PIXELS);
-}
 
 /** An expression for a country's name in the reader's language, from the browser's own list. */
 function countryName(language) {
@@ -119,9 +103,10 @@ export const bundledStyle = (language) => ({
     },
     layers: [
         {
-            id: 'ground',
+            id: 'sea',
             type: 'background',
-            paint: { 'background-color': fadingCoast(mapColors.water, mapColors.land) },
+            maxzoom: COAST.to,
+            paint: { 'background-color': mapColors.water, 'background-opacity': fadingCoast(1, 0) },
         },
         { ...worldLayer('land', 'fill'), paint: { 'fill-color': mapColors.land } },
         worldLayer('land', 'line', { 'line-color': mapColors.coast }, 'coast'),
@@ -134,12 +119,6 @@ export const bundledStyle = (language) => ({
             'line-color': mapColors.border,
             'line-width': byZoom(1, 0.5, 7, 1.5),
         }),
-        {
-            id: 'grid',
-            type: 'background',
-            minzoom: COAST.from,
-            paint: { 'background-pattern': GRID_IMAGE, 'background-opacity': fadingCoast(0, 1) },
-        },
         ...TOWN_LAYERS,
         {
             id: 'country-name',
@@ -165,10 +144,11 @@ const RING = ['all', isGeometry('Polygon'), isInZoom];
 
 const OVERLAY_LAYERS = [
     {
+        // Only the innermost rings are filled: every large see-through shape slows each frame.
         id: 'ring-band',
         type: 'fill',
         source: 'rings',
-        filter: ['all', RING, ['<', ['zoom'], ['+', ['get', 'minZoom'], 3]]],
+        filter: ['all', RING, ['<', ['zoom'], ['+', ['get', 'minZoom'], 1]]],
         paint: { 'fill-color': mapColors.band, 'fill-antialias': false },
     },
     {

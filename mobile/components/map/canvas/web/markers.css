@@ -1,4 +1,14 @@
+/* Its origin is the middle of the map. */
+.map-markers {
+    position: absolute;
+    top: 50%;
+    left: 50%;
+    will-change: transform;
+}
+
 .map-marker {
+    position: absolute;
+    width: max-content;
     padding: 0;
     border: 0;
     border-radius: 22px;
@@ -25,13 +35,6 @@ button.map-marker:active > div {
 @media (prefers-reduced-motion: no-preference) {
     .map-marker > div {
         transition: opacity var(--fade);
-        animation: map-marker-in var(--fade);
-    }
-}
-
-@keyframes map-marker-in {
-    from {
-        opacity: 0;
     }
 }
 
