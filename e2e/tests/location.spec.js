@@ -80,10 +80,16 @@ test('the city chip asks before it moves an expert’s pin, to a city or by GPS'
     await expect(button(page, 'Mombasa. Change your location')).toBeVisible();
     await expect.poll(() => cameraOf(page).lng).toBeCloseTo(39.66, 1);
 
-    await button(page, 'Mombasa. Change your location').click();
+    await tab(page, 'Me').click();
+    await button(page, 'View my profile').click();
+    await expect(shown(page, 'Somewhere in Mombasa')).toBeVisible();
+    await button(page, 'Back').click();
+    await button(page, 'Settings').click();
+    await expect(button(page, 'Location')).toContainText('Chosen by hand · Mombasa');
+    await button(page, 'Location').click();
     await button(page, 'Use GPS').click();
     await button(page, 'Move').click();
-    await expect(button(page, 'Nairobi. Change your location')).toBeVisible();
+    await expect(button(page, 'Location')).toContainText('From GPS · Nairobi');
     expect((await expert.get('/me')).locationMode).toBe('gps');
 });
 

@@ -22,7 +22,6 @@ export const colors = {
     dangerInk: '#B91C1C',
     dangerTint: '#FEF2F2',
     success: '#0B835C',
-    successTint: '#ECFDF5',
     star: '#B68800',
     starInk: '#906C00',
     toast: '#1F2937',

@@ -8,8 +8,10 @@ import {
     ChipGroup,
     ChoiceChips,
     CurrencyPicker,
+    Fill,
     Input,
     Labelled,
+    Row,
     SwitchRow,
 } from '../ui';
 
@@ -43,6 +45,19 @@ export function TextField({ form, name, ...props }) {
 export function AmountField({ form, name, ...props }) {
     const { inputRef, ...field } = useField(form, name);
     return <AmountInput ref={inputRef} {...field} {...props} />;
+}
+
+export function AmountRangeFields({ form, minName, minLabel, maxName, maxLabel }) {
+    return (
+        <Row alignsTop gap="md">
+            <Fill>
+                <AmountField form={form} name={minName} label={minLabel} />
+            </Fill>
+            <Fill>
+                <AmountField form={form} name={maxName} label={maxLabel} />
+            </Fill>
+        </Row>
+    );
 }
 
 /** Holds a number or null. Anything else stays as typed, for the schema to refuse. */

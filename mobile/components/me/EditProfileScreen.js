@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { changeProfile } from '../../api/account';
 import { useUser } from '../../stores/session';
 import {
-    AmountField,
+    AmountRangeFields,
     CategoriesField,
     CurrencyField,
     FormScreen,
@@ -14,7 +14,7 @@ import {
     useField,
 } from '../form';
 import { AvatarPicker } from '../media';
-import { Button, Fill, Input, Labelled, Row } from '../ui';
+import { Button, Input, Labelled } from '../ui';
 import { WithOwnProfile, useProfileForm } from './ownProfile';
 
 // Blank title boxes are left out, and a profile that has no category yet may stay so.
@@ -97,14 +97,13 @@ function ProfileForm({ profile }) {
             <TextField multiline form={form} name="bio" label={t('me.bio')} />
             <CategoriesField form={form} name="categories" label={t('me.categories')} />
             <WholeNumberField form={form} name="yearsExperience" label={t('me.years')} />
-            <Row alignsTop gap="md">
-                <Fill>
-                    <AmountField form={form} name="priceMin" label={t('me.priceMin')} />
-                </Fill>
-                <Fill>
-                    <AmountField form={form} name="priceMax" label={t('me.priceMax')} />
-                </Fill>
-            </Row>
+            <AmountRangeFields
+                form={form}
+                minName="priceMin"
+                minLabel={t('me.priceMin')}
+                maxName="priceMax"
+                maxLabel={t('me.priceMax')}
+            />
             <CurrencyField form={form} />
         </FormScreen>
     );

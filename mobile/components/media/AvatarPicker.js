@@ -14,22 +14,26 @@ export function AvatarPicker({ name, photoUrl, onChange, onBusyChange }) {
     return (
         <View style={styles.picker}>
             <Row gap="md">
-                <Avatar name={name?.trim()} url={photoUrl} size={72} />
+                <View>
+                    <Avatar name={name?.trim()} url={photoUrl} size={72} />
+                    {photoUrl ? (
+                        <IconButton
+                            icon="trash-outline"
+                            variant="floating"
+                            style={styles.remove}
+                            label={t('media.removePhoto')}
+                            onPress={() => onChange(null)}
+                        />
+                    ) : null}
+                </View>
                 <Fill style={styles.sources}>
                     <PhotoSourceButtons
                         variant="link"
+                        style={styles.source}
                         disabled={sending.uploads.length > 0}
                         onChoose={(source) => sending.sendPicked(pickPhotos({ source }))}
                     />
                 </Fill>
-                {photoUrl ? (
-                    <IconButton
-                        icon="trash-outline"
-                        variant="filled"
-                        label={t('media.removePhoto')}
-                        onPress={() => onChange(null)}
-                    />
-                ) : null}
             </Row>
             <UploadRows sending={sending} />
         </View>

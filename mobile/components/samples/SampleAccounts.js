@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { fetchSampleAccounts, sampleKeyFrom, signInAsSample } from '../../api/samples';
 import { useAction } from '../../hooks/useAction';
 import { useCatalog } from '../../hooks/useCatalog';
+import { chooseLanguage } from '../../stores/language';
 import { Fill, Icon, Text, Touchable } from '../ui';
 import { styles } from './styles/SampleAccounts.styles';
 
@@ -11,7 +12,7 @@ const ICONS = { client: 'search', expert: 'flash', poster: 'briefcase', moderato
 
 /** One-tap sign-in. It shows only in the sample world, and only to an app that has the key. */
 export function SampleAccounts() {
-    const { t } = useTranslation();
+    const { t, i18n } = useTranslation();
     const { isSample = false } = useCatalog();
     const { data } = useQuery({
         queryKey: ['sampleAccounts'],
@@ -22,7 +23,10 @@ export function SampleAccounts() {
         },
         enabled: isSample,
     });
-    const [signInAs, isSigningIn] = useAction(signInAsSample);
+    // The visitor's language stays, whichever the invented person has.
+    const [signInAs, isSigningIn] = useAction((role) =>
+        chooseLanguage(i18n.language).then(() => signInAsSample(role)),
+    );
     if (!isSample || !data?.length) return null;
 
     return (
