@@ -1,1 +1,4 @@
 import 'expo-router/entry';
+import { keepPageForOffline } from './services/offlinePage.web';
+
+keepPageForOffline();

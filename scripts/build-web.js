@@ -9,6 +9,7 @@ const MOBILE = path.join(ROOT, 'mobile');
 const DIST = path.join(MOBILE, 'dist');
 const STAMP = path.join(DIST, '.sources');
 const NOT_SOURCE = /^(\.|node_modules$|dist$|android$|ios$|testing$)|\.test\.js$/;
+const MAP_AND_FONTS = /\/webMap-\w+\.js$|\.ttf$/;
 
 /** Keeps the Expo command from calling out or opening a debugger. */
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
@@ -37,6 +38,21 @@ function compress(file) {
     writeFileSync(`${file}.gz`, gzipSync(bytes, { level: constants.Z_BEST_COMPRESSION }));
 }
 
+/** Tells the service worker which release it belongs to, and which files the page cannot open without. */
+function describeRelease(id) {
+    const page = readFileSync(path.join(DIST, 'index.html'));
+    const files = readdirSync(DIST, { recursive: true }).map(
+        (file) => `/${file.replaceAll(path.sep, '/')}`,
+    );
+    const release = {
+        id,
+        pageIntegrity: `sha256-${createHash('sha256').update(page).digest('base64')}`,
+        essentials: files.filter((file) => page.includes(`"${file}"`) || MAP_AND_FONTS.test(file)),
+    };
+    const worker = path.join(DIST, 'service-worker.js');
+    writeFileSync(worker, `const RELEASE = ${JSON.stringify(release)};\n${readFileSync(worker)}`);
+}
+
 export function buildWebIfStale() {
     const sources = hashSources();
     if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
@@ -46,6 +62,7 @@ export function buildWebIfStale() {
         env: { ...process.env, ...EXPO_ENV },
         stdio: 'inherit',
     });
+    describeRelease(sources);
     filesUnder(DIST)
         .filter((file) => /\.(js|css|html|ttf|\w*json)$/.test(file))
         .forEach(compress);
