@@ -155,7 +155,7 @@ test('an empty result offers counted ways out', async ({ server, open }) => {
     await expectCount(page, 3);
 });
 
-test('offline, the sheet counts saved pins and words need a connection', async ({
+test('offline, the sheet counts saved experts and places need a connection', async ({
     server,
     open,
 }) => {
@@ -164,11 +164,11 @@ test('offline, the sheet counts saved pins and words need a connection', async (
     await page.context().setOffline(true);
     const sheet = await openFilters(page);
     await checkbox(sheet, 'Trades, 2').click();
-    await expect(applyButton(sheet)).toHaveText('Show 2 saved pins');
+    await expect(applyButton(sheet)).toHaveText('Show 2 saved experts');
     await applyFilters(sheet);
     await expect(pin(page, 'Neema')).toHaveCount(0);
     await button(page, 'Trade, name or place').click();
-    await expect(shown(page, 'Searching by words needs a connection.')).toBeVisible();
+    await expect(shown(page, /Places need a connection/)).toBeVisible();
 });
 
 test('the search bar finds words, categories and places, and remembers', async ({

@@ -116,7 +116,7 @@ test('offline, saved pins stay and can be filtered; back online, the map catches
 
     await button(page, 'Filters').click();
     await page.getByRole('radio', { name: /^5\+? years/ }).click();
-    await page.getByRole('button', { name: 'Show 1 saved pin' }).click();
+    await page.getByRole('button', { name: 'Show 1 saved expert' }).click();
     await expect(pins(page)).toHaveAccessibleName(/^Senior/);
     await openList(page);
     await expect.poll(() => listedNames(page)).toEqual(['Senior']);

@@ -40,6 +40,7 @@ export const colorOfCategory = (key) =>
     Object.hasOwn(categoryColors, key) ? categoryColors[key] : colors.primaryEnd;
 
 export const MARKER_SIZE = 44;
+export const BALLOON_HEIGHT = 66;
 export const FADE_MS = 220;
 export const GLIDE_MS = 420;
 

@@ -27,13 +27,13 @@ export default {
             verified: 'Verified only',
             verifiedCount_one: '{{shown}} has the badge',
             verifiedCount_other: '{{shown}} have the badge',
-            offline: 'Offline, the counts cover the pins saved on this device.',
+            offline: 'Offline, the counts cover the experts saved on this device.',
             reset: 'Reset',
             apply: {
                 experts_one: 'Show {{shown}} expert',
                 experts_other: 'Show {{shown}} experts',
-                saved_one: 'Show {{shown}} saved pin',
-                saved_other: 'Show {{shown}} saved pins',
+                saved_one: 'Show {{shown}} saved expert',
+                saved_other: 'Show {{shown}} saved experts',
                 none: 'No match. See options',
                 uncounted: 'Show experts',
                 results: 'Show results',
@@ -73,7 +73,8 @@ export default {
             categories: 'Categories',
             places: 'Places',
             nothing: 'No category or place has that name.',
-            offline: 'Searching by words needs a connection. Categories and filters still work.',
+            offline:
+                'Offline, the search covers the experts saved on this device. Places need a connection.',
         },
     },
     fr: {
@@ -104,13 +105,13 @@ export default {
             verified: 'Vérifiés seulement',
             verifiedCount_one: '{{shown}} a le badge',
             verifiedCount_other: '{{shown}} ont le badge',
-            offline: 'Hors ligne, seuls les repères enregistrés sur cet appareil sont comptés.',
+            offline: 'Hors ligne, seuls les experts gardés sur cet appareil sont comptés.',
             reset: 'Effacer',
             apply: {
                 experts_one: 'Voir {{shown}} expert',
                 experts_other: 'Voir {{shown}} experts',
-                saved_one: 'Voir {{shown}} repère',
-                saved_other: 'Voir {{shown}} repères',
+                saved_one: 'Voir {{shown}} expert gardé',
+                saved_other: 'Voir {{shown}} experts gardés',
                 none: 'Aucun. Voir les pistes',
                 uncounted: 'Voir les experts',
                 results: 'Voir les résultats',
@@ -151,7 +152,7 @@ export default {
             places: 'Lieux',
             nothing: 'Aucune catégorie ni aucun lieu ne porte ce nom.',
             offline:
-                'La recherche par mots demande une connexion. Les catégories et les filtres restent disponibles.',
+                'Hors ligne, la recherche porte sur les experts gardés sur cet appareil. Les lieux demandent une connexion.',
         },
     },
     sw: {
@@ -182,13 +183,13 @@ export default {
             verified: 'Waliothibitishwa tu',
             verifiedCount_one: '{{shown}} ana beji',
             verifiedCount_other: '{{shown}} wana beji',
-            offline: 'Bila mtandao, idadi ni ya alama zilizohifadhiwa kwenye kifaa hiki.',
+            offline: 'Bila mtandao, idadi ni ya wataalamu waliohifadhiwa kwenye kifaa hiki.',
             reset: 'Futa',
             apply: {
                 experts_one: 'Onyesha mtaalamu {{shown}}',
                 experts_other: 'Onyesha wataalamu {{shown}}',
-                saved_one: 'Onyesha alama {{shown}}',
-                saved_other: 'Onyesha alama {{shown}}',
+                saved_one: 'Onyesha mtaalamu {{shown}}',
+                saved_other: 'Onyesha wataalamu {{shown}}',
                 none: 'Hakuna. Ona njia nyingine',
                 uncounted: 'Onyesha wataalamu',
                 results: 'Onyesha matokeo',
@@ -229,7 +230,7 @@ export default {
             places: 'Maeneo',
             nothing: 'Hakuna aina wala mahali penye jina hilo.',
             offline:
-                'Kutafuta kwa maneno kunahitaji mtandao. Aina na vichujio bado vinafanya kazi.',
+                'Bila mtandao, utafutaji ni wa wataalamu waliohifadhiwa kwenye kifaa hiki. Maeneo yanahitaji mtandao.',
         },
     },
 };

@@ -26,8 +26,8 @@ export default {
                 none: 'No experts here',
                 here_one: '{{shown}} expert here',
                 here_other: '{{shown}} experts here',
-                saved_one: '{{shown}} saved pin',
-                saved_other: '{{shown}} saved pins',
+                saved_one: '{{shown}} saved expert',
+                saved_other: '{{shown}} saved experts',
             },
             list: {
                 title: 'Experts in view',
@@ -36,8 +36,10 @@ export default {
                 group_one: '{{count}} expert at this spot',
                 group_other: '{{count}} experts at this spot',
                 leaveGroup: 'Show everyone in view',
-                groupsOffline: 'Experts inside grey groups need a connection.',
-                noneSaved: 'No saved pin matches here',
+                savedGroup: '{{count}} saved in this group',
+                savedOnly: 'Only experts saved on this device. Some may have left since.',
+                slow: 'The connection is slow. Meanwhile, here are the experts saved on this device.',
+                noneSaved: 'No saved expert matches here',
                 noneSavedHint: 'Loosen the filters, or try again when you are online.',
             },
             sort: {
@@ -92,8 +94,8 @@ export default {
                 none: 'Aucun expert ici',
                 here_one: '{{shown}} expert ici',
                 here_other: '{{shown}} experts ici',
-                saved_one: '{{shown}} repère gardé',
-                saved_other: '{{shown}} repères gardés',
+                saved_one: '{{shown}} expert gardé',
+                saved_other: '{{shown}} experts gardés',
             },
             list: {
                 title: 'Experts visibles',
@@ -102,8 +104,11 @@ export default {
                 group_one: '{{count}} expert à cet endroit',
                 group_other: '{{count}} experts à cet endroit',
                 leaveGroup: 'Afficher tous les experts visibles',
-                groupsOffline: 'Les experts des groupes gris demandent une connexion.',
-                noneSaved: 'Aucun repère gardé ne correspond ici',
+                savedGroup: 'Gardés dans ce groupe : {{count}}',
+                savedOnly:
+                    'Seulement les experts gardés sur cet appareil. Certains ont pu partir depuis.',
+                slow: 'La connexion est lente. En attendant, voici les experts gardés sur cet appareil.',
+                noneSaved: 'Aucun expert gardé ne correspond ici',
                 noneSavedHint: 'Élargissez les filtres ou réessayez une fois en ligne.',
             },
             sort: {
@@ -158,8 +163,8 @@ export default {
                 none: 'Hakuna mtaalamu',
                 here_one: 'Mtaalamu {{shown}}',
                 here_other: 'Wataalamu {{shown}}',
-                saved_one: 'Alama {{shown}} iliyopo',
-                saved_other: 'Alama {{shown}} zilizopo',
+                saved_one: 'Mtaalamu {{shown}}',
+                saved_other: 'Wataalamu {{shown}}',
             },
             list: {
                 title: 'Wataalamu wanaoonekana',
@@ -168,8 +173,11 @@ export default {
                 group_one: 'Mtaalamu {{count}} mahali hapa',
                 group_other: 'Wataalamu {{count}} mahali hapa',
                 leaveGroup: 'Onyesha wote wanaoonekana',
-                groupsOffline: 'Wataalamu walio ndani ya makundi ya kijivu wanahitaji mtandao.',
-                noneSaved: 'Hakuna alama iliyohifadhiwa inayolingana hapa',
+                savedGroup: 'Waliohifadhiwa kundini: {{count}}',
+                savedOnly:
+                    'Ni wataalamu waliohifadhiwa kwenye kifaa hiki tu. Huenda baadhi wameondoka.',
+                slow: 'Mtandao ni wa polepole. Kwa sasa, hawa ni wataalamu waliohifadhiwa kwenye kifaa hiki.',
+                noneSaved: 'Hakuna mtaalamu aliyehifadhiwa anayelingana hapa',
                 noneSavedHint: 'Legeza vichujio, au jaribu tena ukiwa mtandaoni.',
             },
             sort: {

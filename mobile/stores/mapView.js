@@ -138,8 +138,8 @@ export const setListOpen = (isListOpen) =>
 
 export function openCluster(cluster) {
     const { camera, size } = getState();
-    if (!cluster.bbox) moveTo(cluster, camera.zoom + 2);
-    else if (canSplit(cluster) && camera.zoom < MAX_ZOOM)
+    // Offline, a cluster has its saved `members`, and zooming in would bring nobody new.
+    if (!cluster.members && canSplit(cluster) && camera.zoom < MAX_ZOOM)
         setState({ ...gliding(cameraToSplit(cluster, camera, size)), selected: null });
     else setState({ group: cluster, selected: null, isListOpen: true });
 }

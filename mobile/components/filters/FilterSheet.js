@@ -29,7 +29,7 @@ function useApplyLabel({ problems, total, isSaved, isCounted }) {
     return total === 0 ? t('filters.apply.none') : t('filters.apply.experts', count);
 }
 
-function Draft({ surface, filters, viewFor, savedPins, onApply }) {
+function Draft({ surface, filters, viewFor, findSaved, onApply }) {
     const { t } = useTranslation();
     const format = useFormat();
     const insets = useSafeAreaInsets();
@@ -47,7 +47,7 @@ function Draft({ surface, filters, viewFor, savedPins, onApply }) {
         surface,
         filters: problems ? { ...draft, ...CLEARED.price } : draft,
         bbox: viewFor?.(draft),
-        savedPins,
+        findSaved,
     });
     const applyLabel = useApplyLabel({ problems, total, isSaved, isCounted });
 
@@ -149,7 +149,7 @@ function Draft({ surface, filters, viewFor, savedPins, onApply }) {
 
 /**
  * Edits a draft of `filters` for one `surface` of CRITERIA. Render it only while it is open. The map
- * also gives `viewFor(draft)`, the bbox to count in, and `savedPins` to count offline.
+ * also gives `viewFor(draft)`, the bbox to count in, and offline `findSaved(bbox)`, whom to count.
  */
 export function FilterSheet({ onApply, onClose, ...props }) {
     function apply(filters) {

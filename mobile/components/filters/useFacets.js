@@ -1,6 +1,5 @@
 import { countFacets } from '@expert-market/domain/facets';
 import { toQuery } from '@expert-market/domain/filterQuery';
-import { bboxContains } from '@expert-market/domain/geo';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useDeferredValue } from 'react';
 import { fetchFacets, listsExperts } from '../../api/filters';
@@ -13,10 +12,10 @@ import { useUser } from '../../stores/session';
 const PAUSE_MS = 120;
 
 /**
- * Counts for `filters`, from the server or, offline, from `savedPins`. The last `facets` stay while
+ * Counts for `filters`, from the server or, offline, from `findSaved(bbox)`. The last `facets` stay while
  * the next are fetched, but `total` is only ever that of these very filters, or undefined.
  */
-export function useFacets({ surface, filters, bbox, savedPins }) {
+export function useFacets({ surface, filters, bbox, findSaved }) {
     const isOffline = useIsOffline();
     const catalog = useCatalog();
     const { lat, lng } = useUser();
@@ -33,9 +32,8 @@ export function useFacets({ surface, filters, bbox, savedPins }) {
     // Deferred, so that every chip's new count is drawn in slices, and never holds up a drag.
     const fetched = useDeferredValue(data);
 
-    if (isOffline && savedPins && bbox) {
-        const inView = savedPins.filter((pin) => bboxContains(bbox, pin.lat, pin.lng));
-        const facets = countFacets(inView, { ...filters, lat, lng }, catalog);
+    if (findSaved && bbox) {
+        const facets = countFacets(findSaved(bbox), { ...filters, lat, lng }, catalog);
         return { facets, total: facets.total, isSaved: true };
     }
     if (isOffline || isError) return {};

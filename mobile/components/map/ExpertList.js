@@ -1,12 +1,13 @@
 import { SORTS, sortExperts } from '@expert-market/domain/expertOrder';
 import { shownDistanceKm } from '@expert-market/domain/geo';
-import { useDeferredValue, useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useIsOffline } from '../../stores/connection';
 import { leaveGroup, setSort, useMapView } from '../../stores/mapView';
 import { useUser } from '../../stores/session';
+import { linkText } from '../../utils/map/link';
 import { ExpertCard } from '../experts/ExpertCard';
 import { Chip, ChoiceChips, Notice, PagedList } from '../ui';
 import { EmptyView } from './EmptyView';
@@ -14,12 +15,17 @@ import { useExpertsInView } from './hooks/useExpertsInView';
 import { useShownMarkers } from './hooks/useLiveMarkers';
 import { styles } from './styles/ExpertList.styles';
 
-/** The saved pins, in the shape of a list that has been fetched whole. */
+/** After this long without an answer, the saved experts stand in for it. */
+const PATIENCE_MS = 1500;
+
+/** The saved experts in view or in the open group, in the shape of a list that has been fetched whole. */
 function useSavedList(sort) {
-    const { matches, clusters } = useShownMarkers();
+    const { matches, clusters } = useShownMarkers(true);
+    const groupId = useMapView((view) => view.group?.id);
+    const members = clusters.find(({ id }) => id === groupId)?.members;
     const { rates } = useCatalog();
     const { lat, lng } = useUser();
-    const items = sortExperts(matches, sort, { rates, lat, lng }).map((pin) => ({
+    const items = sortExperts(members ?? matches, sort, { rates, lat, lng }).map((pin) => ({
         ...pin,
         distanceKm: shownDistanceKm({ lat, lng }, pin),
     }));
@@ -29,7 +35,6 @@ function useSavedList(sort) {
         items,
         loadMore: nothing,
         refetch: nothing,
-        hasGroups: clusters.length > 0,
     };
 }
 
@@ -70,18 +75,16 @@ function Cards({ query, onPick, ...props }) {
     );
 }
 
-function SavedCards({ sort, onPick }) {
+function SavedCards({ sort, isWaiting, onPick }) {
     const { t } = useTranslation();
     const saved = useSavedList(sort);
+    const hasAny = saved.items.length > 0;
+    const notice = isWaiting ? t('map.list.slow') : t('map.list.savedOnly');
     return (
         <Cards
-            query={saved}
+            query={isWaiting && !hasAny ? { ...saved, data: undefined } : saved}
             onPick={onPick}
-            header={
-                saved.hasGroups ? (
-                    <Notice tone="neutral" message={t('map.list.groupsOffline')} />
-                ) : null
-            }
+            header={hasAny ? <Notice tone="neutral" message={notice} /> : null}
             empty={{
                 icon: 'cloud-offline',
                 title: t('map.list.noneSaved'),
@@ -94,6 +97,13 @@ function SavedCards({ sort, onPick }) {
 function FetchedCards({ bbox, sort, onPick }) {
     const query = useExpertsInView(bbox, sort, true);
     const isEmpty = query.data !== undefined && query.items.length === 0;
+    const isWaiting = query.data === undefined && !query.error;
+    const [isSlow, setSlow] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
+        return () => clearTimeout(timer);
+    }, []);
+    if (isWaiting && isSlow) return <SavedCards isWaiting sort={sort} onPick={onPick} />;
     return (
         <Cards
             query={query}
@@ -108,10 +118,18 @@ export function ExpertList({ onPick }) {
     const { t } = useTranslation();
     const isOffline = useIsOffline();
     const sort = useMapView((view) => view.sort);
-    const group = useMapView((view) => view.group);
+    // The last cards stay while a pan's are fetched, but never under another order or other filters.
+    const listKey = useMapView((view) => linkText({ ...view.filters, sort: view.sort }));
+    const chosen = useMapView((view) => view.group);
     const bbox = useMapView((view) => view.group?.bbox ?? view.bbox);
-    const groupCount = useShownMarkers().clusters.find(({ id }) => id === group?.id)?.count;
-    const groupName = group && t('map.list.group', { count: groupCount ?? group.count });
+    const cluster = useShownMarkers().clusters.find(({ id }) => id === chosen?.id);
+    // A group that was joined offline means nothing to the server.
+    const group = isOffline ? cluster : chosen?.bbox && (cluster ?? chosen);
+    const groupName =
+        group &&
+        (isOffline
+            ? t('map.list.savedGroup', { count: group.members.length })
+            : t('map.list.group', { count: group.count }));
     if (!bbox) return null;
     return (
         <View role="region" aria-label={t('map.list.title')} style={styles.list}>
@@ -123,7 +141,7 @@ export function ExpertList({ onPick }) {
                 style={styles.sorts}
                 onChange={setSort}
             />
-            {group && !isOffline && (
+            {group && (
                 <Chip
                     isSelected
                     icon="people"
@@ -135,9 +153,9 @@ export function ExpertList({ onPick }) {
                 />
             )}
             {isOffline ? (
-                <SavedCards key={sort} sort={sort} onPick={onPick} />
+                <SavedCards key={listKey} sort={sort} onPick={onPick} />
             ) : (
-                <FetchedCards key={sort} bbox={bbox} sort={sort} onPick={onPick} />
+                <FetchedCards key={listKey} bbox={bbox} sort={sort} onPick={onPick} />
             )}
         </View>
     );

@@ -14,8 +14,11 @@ import { useShownMarkers } from './hooks/useLiveMarkers';
 import { Markers } from './Markers';
 
 function LiveMarkers() {
+    const latest = useShownMarkers();
     // Deferred, so that a screenful of new markers is drawn in slices between frames.
-    const shown = useDeferredValue(useShownMarkers());
+    const drawn = useDeferredValue(latest);
+    // The first are not: they would wait behind everything else that happens at launch.
+    const shown = drawn.isBlank ? latest : drawn;
     const zoom = useDeferredValue(useMapView((view) => view.camera?.zoom));
     const selected = useMapView((view) => view.selected);
 

@@ -1,23 +1,26 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useIsOffline } from '../../stores/connection';
 import { useMapAnswer } from '../../stores/mapAnswer';
 import { applyFilters, useMapView, viewFor, visitPlace } from '../../stores/mapView';
+import { useSavedExperts } from '../../stores/savedExperts';
+import { savedIn } from '../../utils/map/savedExperts';
 import { FilterButton, FilterChips, FilterSheet } from '../filters';
 import { CityChip } from '../location/CityChip';
 import { SearchBar } from '../search/SearchBar';
 import { Row } from '../ui';
 import { styles } from './styles/MapHeader.styles';
 
-const NO_PINS = [];
-
 function MapFilterSheet({ filters, onClose }) {
-    const savedPins = useMapAnswer(({ answer }) => answer?.pins ?? NO_PINS);
+    const isOffline = useIsOffline();
+    const saved = useSavedExperts(({ experts }) => (isOffline ? experts : null));
+    const findSaved = (bbox) => savedIn(saved, useMapAnswer.getState().answer, bbox, filters.q);
     return (
         <FilterSheet
             surface="map"
             filters={filters}
             viewFor={viewFor}
-            savedPins={savedPins}
+            findSaved={saved && findSaved}
             onApply={applyFilters}
             onClose={onClose}
         />

@@ -1,8 +1,9 @@
 import { useEffect, useRef } from 'react';
 import { openMapAnswer, useMapAnswer } from '../../stores/mapAnswer';
 import { changeHome, closeInOnCrowd, homeOf, openMapView, useMapView } from '../../stores/mapView';
+import { openSavedExperts } from '../../stores/savedExperts';
 import { useSession, useUser } from '../../stores/session';
-import { useWatchedView } from './hooks/useLiveMarkers';
+import { useSavedAnswers, useWatchedView } from './hooks/useLiveMarkers';
 import { useMapLink } from './hooks/useMapLink';
 
 function OpenView() {
@@ -17,6 +18,7 @@ function OpenView() {
 
     useMapLink();
     useWatchedView();
+    useSavedAnswers();
     return null;
 }
 
@@ -24,7 +26,11 @@ function OpenView() {
 export function MapSession() {
     const isOpen = useMapView((view) => view.camera !== null);
     useEffect(() => {
-        const closers = [openMapView(useSession.getState().user), openMapAnswer()];
+        const closers = [
+            openMapView(useSession.getState().user),
+            openSavedExperts(),
+            openMapAnswer(),
+        ];
         return () => closers.forEach((close) => close());
     }, []);
     return isOpen && <OpenView />;

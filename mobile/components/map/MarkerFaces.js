@@ -1,10 +1,8 @@
 import { View } from 'react-native';
-import { MARKER_SIZE } from '../../constants/mapTheme';
+import { BALLOON_HEIGHT, MARKER_SIZE } from '../../constants/mapTheme';
 import { widthWithText } from '../../utils/map/markerLayout';
 import { Icon, Text } from '../ui';
 import { styles } from './styles/MarkerFaces.styles';
-
-export const BALLOON_HEIGHT = 66;
 
 // A face's size is fixed by the layout, so its text does not follow the system's.
 const Figure = (props) => (

@@ -1,13 +1,14 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { colorOfCategory } from '../../constants/mapTheme';
+import { BALLOON_HEIGHT, colorOfCategory } from '../../constants/mapTheme';
 import { useCategories } from '../../hooks/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
+import { makeWay } from '../../utils/map/makeWay';
 import { byId, pinsWithRoom } from '../../utils/map/markerLayout';
 import { MapMarker } from './canvas/MapMarker';
 import { useLeaving } from './hooks/useLeaving';
-import { BALLOON_HEIGHT, BalloonFace, ClusterFace, PinFace, ViewerFace } from './MarkerFaces';
+import { BalloonFace, ClusterFace, PinFace, ViewerFace } from './MarkerFaces';
 
 const LAYERS = { viewer: 1, cluster: 2, pin: 3, selected: 4 };
 const FACES = { cluster: ClusterFace, pin: PinFace, viewer: ViewerFace, selected: BalloonFace };
@@ -63,7 +64,8 @@ export function Markers({ pins, clusters, isStale, selected, zoom, onPress }) {
     const texts = new Map(
         pins.map((pin) => [pin.id, pin.id === user.id ? t('map.you') : priceOnPin(pin, format)]),
     );
-    const roomy = pinsWithRoom([...pins, ...clusters], texts, zoom);
+    const groups = makeWay({ clusters, pins, viewer: user, selected }, zoom);
+    const roomy = pinsWithRoom([...pins, ...groups], texts, zoom);
 
     function pinMarker({ id, lat, lng, displayName, title, categories, verified }) {
         const category = categories.length > 0 ? categoryOf(categories[0]) : null;
@@ -98,7 +100,7 @@ export function Markers({ pins, clusters, isStale, selected, zoom, onPress }) {
     return (
         <>
             <FadingMarkers
-                markers={[...experts.map(pinMarker), ...clusters.map(clusterMarker)]}
+                markers={[...experts.map(pinMarker), ...groups.map(clusterMarker)]}
                 onPress={onPress}
             />
             <Marker kind="viewer" lat={user.lat} lng={user.lng} label={t('map.yourPoint')} />

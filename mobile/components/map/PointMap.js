@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { BALLOON_HEIGHT } from '../../constants/mapTheme';
 import { colors } from '../../constants/theme';
 import { cameraAt, cellCorners } from '../../utils/map/camera';
 import { StillMap } from './canvas/StillMap';
-import { BALLOON_HEIGHT, BalloonFace } from './MarkerFaces';
+import { BalloonFace } from './MarkerFaces';
 import { styles } from './styles/PointMap.styles';
 
 const ZOOM = 13.5;

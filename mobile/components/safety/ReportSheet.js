@@ -5,6 +5,7 @@ import { useAction } from '../../hooks/useAction';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { confirm, showToast } from '../../stores/feedback';
 import { queryClient } from '../../stores/queryClient';
+import { forgetExpert } from '../../stores/savedExperts';
 import { ChoiceField, SubmitButton } from '../form';
 import { Button, Sheet, Text } from '../ui';
 
@@ -28,6 +29,7 @@ export function ReportSheet({
     });
     const [block] = useAction(blockPerson, () => {
         showToast(t('safety.blocked', { name }));
+        forgetExpert(ownerId);
         onBlocked?.();
         queryClient.invalidateQueries();
     });

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { useIsOffline } from '../../stores/connection';
 import { MIN_SEARCH_LENGTH } from '../location/usePlaces';
 import { Fill, IconButton, Row, SearchInput } from '../ui';
 import { styles } from './styles/SearchBar.styles';
@@ -14,7 +13,6 @@ import { useRecentSearches } from './useRecentSearches';
 /** The search box and its suggestions, over everything else. Any choice closes it. */
 export function SearchPanel({ words, onWords, onCategory, onPlace, onClose }) {
     const { t } = useTranslation();
-    const isOffline = useIsOffline();
     const input = useRef(null);
     const [typed, setTyped] = useState(words);
     const { recent, remember, forgetAll } = useRecentSearches();
@@ -25,7 +23,7 @@ export function SearchPanel({ words, onWords, onCategory, onPlace, onClose }) {
     };
 
     function search(text) {
-        if (text !== '' && (isOffline || text.length < MIN_SEARCH_LENGTH)) return;
+        if (text !== '' && text.length < MIN_SEARCH_LENGTH) return;
         if (text !== '') remember(text);
         closing(onWords)(text);
     }

@@ -49,17 +49,17 @@ export function Suggestions({ words, recent, onForget, onWords, onCategory, onPl
             {isOffline && (
                 <Notice tone="neutral" icon="cloud-offline" message={t('search.offline')} />
             )}
-            {!isOffline && isShort && words !== '' && (
+            {isShort && words !== '' && (
                 <Text variant="caption">{t('location.tooShort', { min: MIN_SEARCH_LENGTH })}</Text>
             )}
-            {!isOffline && !isShort && (
+            {!isShort && (
                 <SuggestionRow
                     icon="search"
                     label={t('search.forWords', { words })}
                     onPress={() => onWords(words)}
                 />
             )}
-            {!isOffline && earlier.length > 0 && (
+            {earlier.length > 0 && (
                 <Group
                     title={t('search.recent')}
                     action={
@@ -100,7 +100,7 @@ export function Suggestions({ words, recent, onForget, onWords, onCategory, onPl
                     ))}
                 </Group>
             )}
-            {status === 'loading' && <Searching />}
+            {status === 'loading' && !isOffline && <Searching />}
             {status === 'failed' && !isOffline && (
                 <Notice tone="bad" message={describeError(error)} />
             )}

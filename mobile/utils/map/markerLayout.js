@@ -44,7 +44,7 @@ export function pinsWithRoom(markers, texts, zoom) {
     return roomy;
 }
 
-/** Offline, nobody regroups the markers after zooming out, so those that would overlap join up. */
+/** Offline, nobody else groups the markers, so those that would overlap join up. */
 export function joinOverlapping({ pins, clusters }, zoom) {
     const groups = [];
     for (const marker of [...clusters, ...pins]) {
@@ -58,10 +58,12 @@ export function joinOverlapping({ pins, clusters }, zoom) {
         pins: groups.filter(isPin).map(({ marker }) => marker),
         clusters: groups
             .filter((group) => !isPin(group))
-            .map(({ marker: { id, lat, lng }, members }) => ({
-                id: `joined/${id}`,
+            .map(({ marker: { id, lat, lng, count: isCluster, bbox }, members }) => ({
+                id: isCluster ? id : `joined/${id}`,
                 lat,
                 lng,
+                bbox,
+                members: members.flatMap((member) => (member.count ? member.members : [member])),
                 count: members.reduce((sum, { count = 1 }) => sum + count, 0),
             })),
     };

@@ -3,6 +3,7 @@ import { fetchExpertsInView } from '../../../api/map';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { LIVE_KEY } from '../../../stores/mapAnswer';
 import { useMapView } from '../../../stores/mapView';
+import { saveCards } from '../../../stores/savedExperts';
 import { useUser } from '../../../stores/session';
 import { filterParams } from '../../../utils/map/link';
 
@@ -13,7 +14,11 @@ export function useExpertsInView(bbox, sort, enabled) {
     const query = { ...filterParams(filters), bbox: bbox.join(), sort };
     return usePagedQuery(
         [LIVE_KEY, 'list', query, { lat, lng }],
-        (page, options) => fetchExpertsInView({ ...query, page }, options),
+        async (page, options) => {
+            const list = await fetchExpertsInView({ ...query, page }, options);
+            saveCards(list.items);
+            return list;
+        },
         // Every pan is a new list; kept on the device, they would push out what matters offline.
         { enabled, placeholderData: keepPreviousData, meta: { isTransient: true }, gcTime: 0 },
     );

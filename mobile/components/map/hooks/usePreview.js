@@ -11,6 +11,7 @@ import { useIsOffline } from '../../../stores/connection';
 import { showToast } from '../../../stores/feedback';
 import { LIVE_KEY } from '../../../stores/mapAnswer';
 import { selectExpert, useMapView } from '../../../stores/mapView';
+import { forgetExpert, saveCards } from '../../../stores/savedExperts';
 import { useUser } from '../../../stores/session';
 import { isGone } from '../../ui';
 import { useExpertsInView } from './useExpertsInView';
@@ -41,6 +42,9 @@ export function useLiveCard(selected) {
             selectExpert(null);
             showToast(message, { tone: 'info' });
         };
+        if (isGone(failure)) forgetExpert(selected.id);
+        else if (card && !failure) saveCards([card]);
+
         if (isGone(failure)) close(t('map.preview.left', { name }));
         else if (!card) return;
         else if (createMatcher({ ...filters, lat, lng }, rates)(card)) selectExpert(card);

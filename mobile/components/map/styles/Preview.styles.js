@@ -16,5 +16,6 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.white,
     },
     close: { marginTop: -space.xs, marginRight: -space.xs, marginLeft: -space.sm },
-    action: { flex: 1, minHeight: TOUCH_TARGET },
+    // Each takes the room that its words need, and a share of the rest.
+    action: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET },
 });
