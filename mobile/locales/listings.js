@@ -366,7 +366,7 @@ export default {
                 submitted: 'Limetumwa',
                 shortlisted: 'Orodha fupi',
                 rejected: 'Limekataliwa',
-                hired: 'Limekubaliwa',
+                hired: 'Kuajiriwa',
                 withdrawn: 'Limeondolewa',
             },
             whatYouSent: 'Ulichotuma',

@@ -40,7 +40,7 @@ function Player({ source, onRetry }) {
 }
 
 /** Loads nothing until it is tapped, so that a long conversation costs no data or decoders. */
-export function VideoView({ url, width, height, durationMs, style }) {
+export function VideoView({ url, width, height, durationMs }) {
     const { t } = useTranslation();
     const source = useMediaSource(url);
     // The source is fixed at the tap: a refreshed token must not restart the video.
@@ -48,7 +48,7 @@ export function VideoView({ url, width, height, durationMs, style }) {
     const play = () => setPlaying({ source, attempt: (playing?.attempt ?? 0) + 1 });
     const aspectRatio = width && height ? Math.max(width / height, 3 / 4) : 16 / 9;
     return (
-        <View style={[styles.frame, { aspectRatio }, style]}>
+        <View style={[styles.frame, { aspectRatio }]}>
             {playing ? (
                 <Player key={playing.attempt} source={playing.source} onRetry={play} />
             ) : (

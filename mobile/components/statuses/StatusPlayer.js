@@ -34,7 +34,6 @@ function OwnerActions({ status, isOnly, onPause }) {
         <>
             <Button
                 variant="secondary"
-                icon="eye"
                 label={t('statuses.views', { count: status.viewCount })}
                 style={styles.mainAction}
                 onPress={() => router.push(`/statuses/views/${status.id}`)}
@@ -133,7 +132,6 @@ export function StatusPlayer({ statuses }) {
                     <Row style={styles.actions}>
                         <MessageButton
                             variant="secondary"
-                            icon={null}
                             userId={status.ownerId}
                             label={t('statuses.reply')}
                             style={styles.mainAction}

@@ -38,15 +38,18 @@ async function launchPicker(source, options) {
         preferredAssetRepresentationMode: 'compatible',
         ...options,
     };
-    if (source !== 'camera') {
-        // A browser lets any file be chosen, and the picker then throws an error of its own.
-        return ImagePicker.launchImageLibraryAsync(settings).catch(() => {
-            throw new Refusal('UNSUPPORTED_FILE');
-        });
+    const isCamera = source === 'camera';
+    if (isCamera && !(await ImagePicker.requestCameraPermissionsAsync()).granted)
+        throw new Refusal('CAMERA_DENIED');
+    const launch = isCamera ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+    try {
+        return await launch(settings);
+    } catch (error) {
+        // A browser lets any file be chosen, and the picker's error for it has no code.
+        throw /^Unsupported file type/.test(error.message)
+            ? new Refusal('UNSUPPORTED_FILE')
+            : error;
     }
-    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-    if (!granted) throw new Refusal('CAMERA_DENIED');
-    return ImagePicker.launchCameraAsync(settings);
 }
 
 /** `source` is "gallery" or "camera". Gives no files if the person backs out. */

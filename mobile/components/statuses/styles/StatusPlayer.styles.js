@@ -6,5 +6,5 @@ export const styles = StyleSheet.create({
     band: { ...column, gap: space.md, padding: space.md },
     caption: { textAlign: 'center' },
     actions: { flex: 1, justifyContent: 'center' },
-    mainAction: { flexShrink: 1 },
+    mainAction: { flex: 1, maxWidth: 240 },
 });
