@@ -92,6 +92,12 @@ test('one can write offline in a chat that was never opened, and a closed chat s
     await expect(newest(page)).toContainText('Not sent');
     await expect(shown(page, 'You blocked this person.')).toBeVisible();
     await expect(button(page, 'Try again')).toBeHidden();
+
+    await baraka.delete('/me');
+    await expect(shown(page, 'This person deleted their account.')).toBeVisible();
+    await expect(shown(page, 'Deleted user')).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(rowOf(page, 'Deleted user')).toBeVisible();
 });
 
 test('a long history pages back to its first message', async ({ server, open }) => {

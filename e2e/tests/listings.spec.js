@@ -32,6 +32,7 @@ test('acceptance 5: applying tells the poster, shows as submitted, and works onc
     await textbox(posting, 'Title').fill('Rewire a shop');
     await textbox(posting, 'Description').fill('Two rooms and a meter board.');
     await radio(posting, 'Trades').click();
+    await toggle(posting, 'Can be done remotely').click();
     await textbox(posting, 'Pay from').fill('15 000');
     await posting.getByLabel('Deadline (optional)').pressSequentially('03');
     await button(posting, 'Publish').click();
@@ -43,6 +44,7 @@ test('acceptance 5: applying tells the poster, shows as submitted, and works onc
 
     const page = await open(seeker, { path: '/boards' });
     await tab(page, 'Jobs Local').click();
+    await expect(listing(page, 'Rewire a shop')).toContainText('Remote');
     await listing(page, 'Rewire a shop').click();
     await button(page, 'Apply').click();
     await textbox(page, 'Cover note').fill('I can start on Monday.');

@@ -25,7 +25,7 @@ test('acceptance 9: a viewer is listed once, and the Status is gone after 24 hou
     const amina = await server.signUp({ name: 'Amina' });
     const baraka = await server.signUp({ name: 'Baraka' });
     const owner = await open(amina, { path: '/statuses/new' });
-    await choosePhoto(button(owner, 'Choose a photo'), await makePhoto());
+    await choosePhoto(button(owner, 'Take a photo'), await makePhoto());
     await expect(button(owner, 'Remove photo 1')).toBeVisible();
     await textbox(owner, 'Caption').fill('Rewiring in Kilimani');
     await expectAccessible(owner);

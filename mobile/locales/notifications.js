@@ -30,6 +30,7 @@ export default {
                 verification_rejected: 'Your request was declined. Tap to see why.',
                 status_view: 'Viewed your Status',
             },
+            title: 'Notifications',
         },
     },
     fr: {
@@ -63,6 +64,7 @@ export default {
                 verification_rejected: 'Votre demande a été refusée. Touchez pour voir pourquoi.',
                 status_view: 'A vu votre statut',
             },
+            title: 'Notifications',
         },
     },
     sw: {
@@ -96,6 +98,7 @@ export default {
                 verification_rejected: 'Ombi lako limekataliwa. Gusa uone sababu.',
                 status_view: 'Ametazama Hali yako',
             },
+            title: 'Arifa',
         },
     },
 };

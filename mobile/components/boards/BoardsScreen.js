@@ -13,6 +13,9 @@ import { styles } from './styles/BoardsScreen.styles';
 
 const NAMES = Object.keys(BOARDS);
 
+// A name of one word cannot wrap, so the others make room for it.
+const segmentOf = (value, label) => ({ value, label, keepsWidth: !label.includes(' ') });
+
 function PostButton({ kind }) {
     const { t } = useTranslation();
     const isOffline = useIsOffline();
@@ -60,7 +63,7 @@ export function BoardsScreen() {
                 </Row>
                 <Segments
                     label={t('tabs.boards')}
-                    options={NAMES.map((value) => ({ value, label: t(`boards.${value}`) }))}
+                    options={NAMES.map((name) => segmentOf(name, t(`boards.${name}`)))}
                     style={styles.tabs}
                     value={board}
                     onChange={(name) => router.setParams({ board: name })}

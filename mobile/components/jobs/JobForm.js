@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import {
-    AmountField,
+    AmountRangeFields,
     CategoryField,
     ChoiceField,
     CurrencyField,
@@ -13,7 +13,7 @@ import {
 } from '../form';
 import { ListingForm, valuesFor } from '../listings/ListingForm';
 import { PlaceField } from '../location/PlaceField';
-import { Fill, Labelled, Menu, Row } from '../ui';
+import { Labelled, Menu } from '../ui';
 import { DateInput } from './DateInput';
 
 function DeadlineField({ form }) {
@@ -62,14 +62,13 @@ export function JobForm({ job, save, onSaved, ...page }) {
                 />
             </Menu>
             <ChoiceField form={form} name="scope" label={t('jobs.scope')} options={scopes} />
-            <Row gap="md" alignsTop>
-                <Fill>
-                    <AmountField form={form} name="payMin" label={t('jobs.payMin')} />
-                </Fill>
-                <Fill>
-                    <AmountField form={form} name="payMax" label={t('jobs.payMax')} />
-                </Fill>
-            </Row>
+            <AmountRangeFields
+                form={form}
+                minName="payMin"
+                maxName="payMax"
+                minLabel={t('jobs.payMin')}
+                maxLabel={t('jobs.payMax')}
+            />
             <CurrencyField form={form} />
             <DeadlineField form={form} />
         </ListingForm>

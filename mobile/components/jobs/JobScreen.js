@@ -8,10 +8,10 @@ import { goBack } from '../../utils/navigation';
 import { STATE_TONES } from '../applications/StateTag';
 import { MessageButton } from '../chat/MessageButton';
 import { Fact } from '../listings/Fact';
-import { PersonLink } from '../listings/PersonLink';
+import { ListingDetails } from '../listings/ListingDetails';
 import { RecordScreen } from '../listings/RecordScreen';
 import { ReportButton } from '../safety/ReportButton';
-import { Button, Card, Content, IconButton, Notice, Screen, Section, Text } from '../ui';
+import { Button, Card, Content, IconButton, Notice, Screen, Text } from '../ui';
 import { JobTags, Pay } from './JobCard';
 
 function NextStep({ job, isOwn, isLoading }) {
@@ -91,26 +91,17 @@ function JobPage({ job, isLoading }) {
                         parts={[deadline && t('jobs.applyBy', { date: format.date(deadline) })]}
                     />
                 </Card>
-                <Section title={t('listings.description')}>
-                    <Text selectable>{job.description}</Text>
-                </Section>
-                <Card>
-                    <PersonLink
-                        id={posterId}
-                        name={posterName}
-                        photoUrl={job.posterPhotoUrl}
-                        caption={t('listings.posted', { age: format.age(job.createdAt) })}
+                <ListingDetails
+                    listing={job}
+                    author={{ id: posterId, name: posterName, photoUrl: job.posterPhotoUrl }}
+                >
+                    <MessageButton
+                        variant="tinted"
+                        userId={posterId}
+                        contextType="job"
+                        contextId={id}
                     />
-                    {!isOwn && (
-                        <MessageButton
-                            variant="tinted"
-                            userId={posterId}
-                            contextType="job"
-                            contextId={id}
-                        />
-                    )}
-                </Card>
-                <Text variant="caption">{t('listings.noPayments')}</Text>
+                </ListingDetails>
             </Content>
         </Screen>
     );

@@ -51,7 +51,7 @@ export function NotificationsScreen() {
         />
     );
     return (
-        <TabScreen title={t('tabs.notifications')}>
+        <TabScreen title={t('notifications.title')}>
             <PagedList
                 query={{ ...feed, items: feed.items.filter(isKnown) }}
                 header={unreadCount > 0 && feed.items.length > 0 ? markAll : null}

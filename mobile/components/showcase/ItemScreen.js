@@ -1,21 +1,19 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCategories } from '../../hooks/useCatalog';
-import { useFormat } from '../../hooks/useFormat';
 import { useBoardCopy, useRouteItem } from '../../hooks/useListings';
 import { useUser } from '../../stores/session';
 import { goBack } from '../../utils/navigation';
 import { MessageButton } from '../chat/MessageButton';
 import { Fact } from '../listings/Fact';
-import { PersonLink } from '../listings/PersonLink';
+import { ListingDetails } from '../listings/ListingDetails';
 import { RecordScreen } from '../listings/RecordScreen';
 import { ReportButton } from '../safety/ReportButton';
-import { Button, Card, Content, Notice, Price, Row, Screen, Section, Tag, Text } from '../ui';
+import { Button, Card, Content, Notice, Price, Row, Screen, Tag, Text } from '../ui';
 import { ItemPhotos } from './ItemPhotos';
 
 function ItemPage({ item }) {
     const { t } = useTranslation();
-    const format = useFormat();
     const { id, ownerId, ownerName, price, cityName } = item;
     const { icon, label } = useCategories().categoryOf(item.category);
     const isOwn = ownerId === useUser().id;
@@ -62,18 +60,10 @@ function ItemPage({ item }) {
                         parts={[cityName && `${cityName}, ${item.countryCode}`]}
                     />
                 </Card>
-                <Section title={t('listings.description')}>
-                    <Text selectable>{item.description}</Text>
-                </Section>
-                <Card>
-                    <PersonLink
-                        id={ownerId}
-                        name={ownerName}
-                        photoUrl={item.ownerPhotoUrl}
-                        caption={t('listings.posted', { age: format.age(item.createdAt) })}
-                    />
-                </Card>
-                <Text variant="caption">{t('listings.noPayments')}</Text>
+                <ListingDetails
+                    listing={item}
+                    author={{ id: ownerId, name: ownerName, photoUrl: item.ownerPhotoUrl }}
+                />
             </Content>
         </Screen>
     );

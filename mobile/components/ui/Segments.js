@@ -3,7 +3,7 @@ import { styles } from './styles/Segments.styles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Up to four tabs of `{ value, label }`, all in sight on the narrowest phone. */
+/** Up to four tabs of `{ value, label, keepsWidth }`, all in sight on the narrowest phone. */
 export function Segments({ label, options, value, onChange, style }) {
     return (
         <View role="tablist" aria-label={label} style={[styles.track, style]}>
@@ -15,7 +15,11 @@ export function Segments({ label, options, value, onChange, style }) {
                         role="tab"
                         label={option.label}
                         aria-selected={isSelected}
-                        style={[styles.segment, isSelected && styles.selected]}
+                        style={[
+                            styles.segment,
+                            option.keepsWidth && styles.rigid,
+                            isSelected && styles.selected,
+                        ]}
                         onPress={() => onChange(option.value)}
                     >
                         <Text

@@ -13,6 +13,7 @@ export const styles = StyleSheet.create({
         borderWidth: 2,
         borderColor: 'transparent',
     },
+    rigid: { flexShrink: 0 },
     selected: { borderColor: colors.primary, backgroundColor: colors.white },
     name: { textAlign: 'center' },
 });
