@@ -4,13 +4,19 @@ import { Refusal, STATUS_BY_CODE } from '@expert-market/domain/errors';
 
 const WORKER = new URL('./recordingWorker.js', import.meta.url);
 const TIME_LIMIT_MS = 60_000;
-const resourceLimits = { maxOldGenerationSizeMb: 256 };
+const OPTIONS = {
+    resourceLimits: { maxOldGenerationSizeMb: 256 },
+    execArgv: [],
+    // The parser's remarks on a damaged file are kept out of the server's log.
+    stdout: true,
+    stderr: true,
+};
 
 // Each holds a file in memory, so only two run at once.
 const queues = [Promise.resolve(), Promise.resolve()];
 
 async function repackInWorker(workerData) {
-    const worker = new Worker(WORKER, { workerData, resourceLimits, execArgv: [] });
+    const worker = new Worker(WORKER, { ...OPTIONS, workerData });
     try {
         const signal = AbortSignal.timeout(TIME_LIMIT_MS);
         const [description] = await once(worker, 'message', { signal });
