@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fetchMedia, uploadPhoto } from '../../testing/media.js';
 import { signUpModerator } from '../../testing/people.js';
-import { NAIROBI, assertRefused, startServer } from '../../testing/server.js';
+import { NAIROBI, assertRefused, eventually, startServer } from '../../testing/server.js';
 import { requestVerification } from '../../testing/verificationRequests.js';
 
 const server = await startServer();
@@ -89,4 +89,19 @@ test('name, photo and profile are saved by one call, whole or not at all', async
     assert.equal((await save()).verified, false);
     await person.patch('/me/profile', { displayName: changes.displayName });
     assert.deepEqual(await saved(), changes);
+});
+
+test('last activity is published by the day', async () => {
+    const person = await server.signUp();
+    await server.ctx.db
+        .updateTable('profiles')
+        .set({ lastActiveAt: '2020-01-01T00:00:00.000Z' })
+        .where('userId', '=', person.id)
+        .execute();
+    await person.patch('/me', { language: 'fr' });
+    await person.connect();
+    await eventually(async () => {
+        const { lastActiveAt } = await moderator.get(`/profiles/${person.id}`);
+        assert.equal(lastActiveAt, `${new Date().toISOString().slice(0, 10)}T00:00:00.000Z`);
+    });
 });
