@@ -240,7 +240,8 @@ test('the bundled base map needs no other host, pins do not wait for it, and wit
     open,
 }) => {
     await addExpert(server, 'Achieng', { north: 1 });
-    const page = await open(await server.signUp());
+    // The service worker would hand over the map's code from its own copy.
+    const page = await open(await server.signUp(), { serviceWorkers: 'block' });
     const fetched = [];
     page.context().on('response', (response) => response.ok() && fetched.push(response.url()));
     await page.goto(mapPath(NAIROBI, 5));
