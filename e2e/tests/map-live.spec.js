@@ -41,6 +41,7 @@ test('acceptance 1: turning Expert Mode on shows the pin to someone nearby', asy
     await expect(pin(watcher, 'Baraka')).toBeVisible(WITHIN_TEN_SECONDS);
     await expectCount(watcher, 1);
 
+    await expect(expert.getByText('Help clients choose you')).toBeVisible();
     await tab(expert, 'Map').click();
     await expect(pin(expert, 'Baraka, Your pin')).toHaveText(/You/);
 });
@@ -51,6 +52,12 @@ test('acceptance 2: turning Expert Mode off removes the pin for the other person
 }) => {
     const { watcher, expert } = await openPair(server, open, { expertMode: true });
     await expect(pin(watcher, 'Baraka')).toBeVisible();
+
+    // The switch must not say "off" while the pin is still there.
+    await expert.route('**/api/me/expert-mode', (route) => route.abort(), { times: 1 });
+    await toggle(expert, 'Expert Mode').click();
+    await expect(expert.getByText('No connection.')).toBeVisible();
+    await expect(toggle(expert, 'Expert Mode')).toBeChecked();
 
     await toggle(expert, 'Expert Mode').click();
     await expect(pin(watcher, 'Baraka')).toHaveCount(0, WITHIN_TEN_SECONDS);
