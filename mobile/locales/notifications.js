@@ -1,7 +1,6 @@
 export default {
     en: {
         notifications: {
-            title: 'Notifications',
             markAllRead: 'Mark all read',
             unread: 'Unread. {{label}}',
             empty: 'No activity yet',
@@ -36,7 +35,6 @@ export default {
     },
     fr: {
         notifications: {
-            title: 'Notifications',
             markAllRead: 'Tout marquer comme lu',
             unread: 'Non lu. {{label}}',
             empty: 'Aucune activité pour l’instant',
@@ -71,7 +69,6 @@ export default {
     },
     sw: {
         notifications: {
-            title: 'Arifa',
             markAllRead: 'Weka zote kama zimesomwa',
             unread: 'Haijasomwa. {{label}}',
             empty: 'Hakuna shughuli bado',
