@@ -21,14 +21,11 @@ export function placeAt(row) {
     };
 }
 
-let rowsById;
-
 /** Undefined for an unknown id. A region has the point, zone and population of its largest city. */
 export function getPlace(id) {
-    rowsById ??= placeTable().id.reduce((rows, known, row) => rows.set(known, row), new Map());
     // A city's id is its GeoNames number, a region's a code such as KE.22.
-    const row = rowsById.get(Number(id) || id);
-    return row === undefined ? undefined : placeAt(row);
+    const row = placeTable().id.indexOf(Number(id) || id);
+    return row < 0 ? undefined : placeAt(row);
 }
 
 /** The nearest city. It looks north and south until latitude alone rules out a nearer one. */
