@@ -20,7 +20,7 @@ export function usdRange(priced, rates) {
 export const rangesOverlap = (low, high, askedLow, askedHigh) =>
     low <= askedHigh && high >= askedLow;
 
-export function matchesPrice(priced, filters, rates) {
+function matchesPrice(priced, filters, rates) {
     const asked = usdRange(filters, rates);
     if (!asked) return true;
     const range = usdRange(priced, rates);

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-export const filterButton = (page) => page.getByRole('button', { name: /^Filters/ });
+const filterButton = (page) => page.getByRole('button', { name: /^Filters/ });
 export const applyButton = (sheet) => sheet.getByTestId('apply-filters');
 export const slider = (sheet, name) => sheet.getByRole('slider', { name });
 

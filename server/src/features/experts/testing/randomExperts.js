@@ -115,7 +115,7 @@ export const filtersNear = (hubs, offered = CATEGORIES) =>
     );
 export const filters = filtersNear(HUBS);
 
-export const viewNear = (hubs) =>
+const viewNear = (hubs) =>
     fc
         .tuple(
             pointNear(hubs),
