@@ -43,7 +43,10 @@ async function serveApi(api, ctx) {
     addApiHeaders(api);
     await api.register(compress, COMPRESSION);
     guardRoutes(api, ctx);
-    api.setNotFoundHandler(() => Promise.reject(notFound()));
+    const refuse = () => Promise.reject(notFound());
+    api.setNotFoundHandler(refuse);
+    // Or the web app's own wildcard would take these, with other headers and no rate limit.
+    api.get('/*', { config: { access: 'public' }, schema: { hide: true } }, refuse);
     api.get('/health', { config: { access: 'public' } }, ctx.health);
     api.get('/openapi.json', { config: { access: 'public' } }, () => api.swagger());
 

@@ -40,7 +40,7 @@ export async function serveWebApp(app, config) {
         );
     });
     app.setNotFoundHandler((request, reply) => {
-        const isScreen = request.method === 'GET' && !/^\/(api|_expo|assets)\//.test(request.url);
+        const isScreen = request.method === 'GET' && !/^\/(_expo|assets)\//.test(request.url);
         if (!isScreen) throw notFound();
         return reply.sendFile('index.html');
     });
