@@ -32,14 +32,20 @@ function revive(rows, columns, convert) {
     }
 }
 
+/** Turns stored flags and lists back into values, in place. */
+export function reviveRows(rows) {
+    if (rows.length > 0) {
+        revive(rows, FLAGS, Boolean);
+        revive(rows, JSON_VALUES, JSON.parse);
+    }
+    return rows;
+}
+
 /** Writers pass booleans as they are, and lists through JSON.stringify. Readers get both back. */
 export const columnTypes = {
     transformQuery: ({ node }) => flagsAsNumbers.transformNode(node),
     async transformResult({ result }) {
-        if (result.rows.length > 0) {
-            revive(result.rows, FLAGS, Boolean);
-            revive(result.rows, JSON_VALUES, JSON.parse);
-        }
+        reviveRows(result.rows);
         return result;
     },
 };

@@ -5,11 +5,11 @@ import { PostgresDialect, SqliteAdapter, SqliteDialect, sql } from 'kysely';
 import pg from 'pg';
 import { storedForm } from './columnTypes.js';
 import { openPool } from './postgresPool.js';
-import { keepStatements } from './sqliteStatements.js';
+import { keepStatements, readOnThread } from './sqliteStatements.js';
 
 const CHANGE_LOG_LOCK = 7001;
 const BULK_CACHE_KIB = 512 * 1024;
-const ROWS_PER_FETCH = 2000;
+const ROWS_PER_FETCH = 2500;
 
 const blankRow = (columns) => Object.fromEntries(columns.map((column) => [column, null]));
 const rowsOf = async (query, db) => (await query.execute(db)).rows;
@@ -64,6 +64,8 @@ function sqlite({ DATA_DIR }) {
             yield* database.prepare(`select * from "${table}"`).iterate();
         },
         currentSchema: async () => undefined,
+        /** All of a long query's rows, in one or more lists, as they were at one moment. */
+        readInBatches: (_db, query) => readOnThread(database, query.compile(), ROWS_PER_FETCH),
         listReferences: (db) =>
             rowsOf(
                 sql`select name as child, "table" as parent
@@ -73,6 +75,16 @@ function sqlite({ DATA_DIR }) {
         // Its counter follows inserted keys by itself.
         resumeSerialKey: async () => {},
     };
+}
+
+async function* fetchInBatches(trx, query) {
+    await sql`declare all_rows cursor for ${query}`.execute(trx);
+    let rows;
+    do {
+        rows = await rowsOf(sql`fetch ${sql.lit(ROWS_PER_FETCH)} from all_rows`, trx);
+        yield rows;
+    } while (rows.length === ROWS_PER_FETCH);
+    await sql`close all_rows`.execute(trx);
 }
 
 function postgres(config, log) {
@@ -99,18 +111,16 @@ function postgres(config, log) {
         beginSnapshot: (connection) =>
             sql`begin isolation level repeatable read read only`.execute(connection),
         async *readAllRows(connection, table) {
-            await sql`declare all_rows cursor for select * from ${sql.id(table)}`.execute(
-                connection,
-            );
-            let rows;
-            do {
-                rows = await rowsOf(
-                    sql`fetch ${sql.lit(ROWS_PER_FETCH)} from all_rows`,
-                    connection,
-                );
-                yield* rows;
-            } while (rows.length > 0);
-            await sql`close all_rows`.execute(connection);
+            const query = sql`select * from ${sql.id(table)}`;
+            for await (const rows of fetchInBatches(connection, query)) yield* rows;
+        },
+        async *readInBatches(db, query) {
+            const trx = await db.startTransaction().execute();
+            try {
+                yield* fetchInBatches(trx, query);
+            } finally {
+                await trx.rollback().execute();
+            }
         },
         currentSchema: async (db) =>
             (await rowsOf(sql`select current_schema() as name`, db))[0].name,

@@ -1,10 +1,15 @@
+import { on } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import { LRUCache } from 'lru-cache';
+import { reviveRows } from './columnTypes.js';
+
+const READER_THREAD = new URL('./sqliteReaderThread.js', import.meta.url);
+const BATCHES_AHEAD = 8;
+
+const namesOf = (statement) => statement.columns().map(({ name }) => name);
 
 /** The driver takes twice as long to make rows as objects as to make them as arrays. */
-function readRows(statement, parameters) {
-    const rows = statement.raw().all(parameters);
-    if (rows.length === 0) return rows;
-    const names = statement.columns().map(({ name }) => name);
+function toObjects(rows, names) {
     const blank = Object.fromEntries(names.map((name) => [name, null]));
     return rows.map((values) => {
         const row = { ...blank };
@@ -20,8 +25,28 @@ export function keepStatements(database) {
         memoMethod(text) {
             const statement = database.prepare(text);
             if (!statement.reader) return statement;
-            return { reader: true, all: (parameters) => readRows(statement, parameters) };
+            const all = (parameters) =>
+                toObjects(statement.raw().all(parameters), namesOf(statement));
+            return { reader: true, all };
         },
     });
     return (text) => statements.memo(text);
+}
+
+/** A compiled query's rows in batches. Another thread reads on while this one uses the last batch. */
+export async function* readOnThread(database, { sql, parameters }, size) {
+    const names = namesOf(database.prepare(sql));
+    const workerData = { file: database.name, sql, parameters, names, size };
+    const reader = new Worker(READER_THREAD, { workerData, execArgv: [] });
+    try {
+        for (let ahead = 0; ahead < BATCHES_AHEAD; ahead++) reader.postMessage('next');
+        for await (const [json] of on(reader, 'message')) {
+            const rows = JSON.parse(json);
+            yield reviveRows(toObjects(rows, names));
+            if (rows.length < size) return;
+            reader.postMessage('next');
+        }
+    } finally {
+        await reader.terminate();
+    }
 }

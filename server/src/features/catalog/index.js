@@ -41,12 +41,12 @@ export async function openCatalog({ db, changes }) {
 export function resolveFilters(catalog, viewer, filters) {
     catalog.requireCategories(filters.category, 'category');
     catalog.requireCurrency(filters.currency);
-    const resolved = {
-        ...filters,
+    // A spread is several times slower here, since every request's filters have a different shape.
+    const resolved = Object.assign({}, filters, {
         currency: filters.currency ?? currencyOfCountry(viewer.countryCode),
         lat: filters.lat ?? viewer.lat,
         lng: filters.lng ?? viewer.lng,
-    };
+    });
     if (resolved.distance !== undefined && resolved.lat === null) {
         throw invalidField('distance', 'LOCATION_NEEDED');
     }

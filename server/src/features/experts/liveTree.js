@@ -18,7 +18,7 @@ async function readChanges(db, tree, ids) {
  * Loads the index and keeps it equal to the database. The listener hears of `expertsChanged`
  * (records before and after), `peopleChanged` (ids, experts or not) and `ratesChanged`.
  */
-export async function openLiveTree({ db, changes, catalog }, listener) {
+export async function openLiveTree({ db, dialect, changes, catalog }, listener) {
     let tree;
 
     async function follow(subjects) {
@@ -37,7 +37,7 @@ export async function openLiveTree({ db, changes, catalog }, listener) {
     }
 
     await changes.follow(follow, async () => {
-        tree = await ExpertTree.load(readAllExperts(db), catalog.rates);
+        tree = await ExpertTree.load(readAllExperts({ db, dialect }), catalog.rates);
     });
     return tree;
 }

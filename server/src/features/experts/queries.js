@@ -2,10 +2,6 @@ import { sql } from 'kysely';
 import { isListed } from '../../platform/visibility.js';
 import { toRecord } from './records.js';
 
-/** The first batch is the sample that the index divides the world by. Later ones are soon garbage. */
-const FIRST_BATCH_SIZE = 5000;
-const BATCH_SIZE = 1500;
-
 const serviceNames = (eb) =>
     eb
         .selectFrom('services')
@@ -34,19 +30,10 @@ const selectExperts = (db) =>
 export const readExperts = async (db, ids) =>
     (await selectExperts(db).where('id', 'in', ids).execute()).map(toRecord);
 
-/** The same for everyone, a batch at a time. */
-export async function* readAllExperts(db) {
-    let lastId = '';
-    for (let size = FIRST_BATCH_SIZE; ; size = BATCH_SIZE) {
-        const rows = await selectExperts(db)
-            .where('id', '>', lastId)
-            .orderBy('id')
-            .limit(size)
-            .execute();
-        yield rows.map(toRecord);
-        if (rows.length < size) return;
-        lastId = rows.at(-1).id;
-    }
+/** The same for everyone, a batch at a time. Ids are random, so any batch is a fair sample. */
+export async function* readAllExperts({ db, dialect }) {
+    const everyone = selectExperts(db).orderBy('id');
+    for await (const rows of dialect.readInBatches(db, everyone)) yield rows.map(toRecord);
 }
 
 /** The parts of a card that the index does not keep, by id. */
