@@ -1,5 +1,6 @@
 // All that differs between SQLite and PostgreSQL.
 import path from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { PostgresDialect, SqliteAdapter, SqliteDialect, sql } from 'kysely';
 import pg from 'pg';
@@ -27,6 +28,9 @@ function sqlite({ DATA_DIR }) {
     database.pragma('synchronous = FULL');
     database.pragma('foreign_keys = ON');
     database.pragma('secure_delete = ON');
+    // A checkpoint holds up every request. At the default of 1,000 pages one takes over 50 ms.
+    database.pragma('wal_autocheckpoint = 100');
+    let lastTurn = Promise.resolve();
     const statementOf = keepStatements(database);
     function prepare(text) {
         // A deferred transaction fails at once if another process wrote since its first read.
@@ -44,6 +48,8 @@ function sqlite({ DATA_DIR }) {
         watch() {},
         addSerialKey: (table, name) =>
             table.addColumn(name, 'integer', (column) => column.primaryKey().autoIncrement()),
+        /** A commit blocks this thread, so a burst of writes lets other requests in between. */
+        awaitTurn: () => (lastTurn = lastTurn.then(() => nextTurn())),
         // Writers already take turns.
         lockRows: (query) => query,
         orderCommits: async () => {},
@@ -93,6 +99,7 @@ function postgres(config, log) {
     const pool = openPool(config, log);
     return {
         name: 'postgres',
+        awaitTurn() {},
         kysely: new PostgresDialect({ pool }),
         isUp: pool.isUp,
         watch: pool.watch,

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import fc from 'fast-check';
 import { startServer } from '../testing/server.js';
+import { markChanged, transaction } from './transaction.js';
 
-const { db, dialect } = (await startServer()).ctx;
+const { ctx } = await startServer();
+const { db, dialect } = ctx;
 
 test('a query read in batches gives the same rows as one read whole, to the last digit', async () => {
     const row = fc.record({
@@ -29,4 +32,23 @@ test('a query read in batches gives the same rows as one read whole, to the last
         for await (const batch of dialect.readInBatches(db, query)) read.push(...batch);
         assert.deepEqual(read, rows.slice(0, count));
     }
+});
+
+test('a query that ran before a migration gives the new columns after it', async () => {
+    await db.schema.createTable('notes').addColumn('first', 'integer').execute();
+    await db.insertInto('notes').values({ first: 1 }).execute();
+    const read = () => db.selectFrom('notes').selectAll().execute();
+    assert.deepEqual(await read(), [{ first: 1 }]);
+    await db.schema.alterTable('notes').addColumn('second', 'integer').execute();
+    assert.deepEqual(await read(), [{ first: 1, second: null }]);
+});
+
+test('a burst of writes does not hold the event loop until the last is done', async () => {
+    let written = 0;
+    const write = async (trx) => markChanged(trx, `subject ${written++}`);
+    const burst = Promise.all(Array.from({ length: 50 }, () => transaction(ctx, write)));
+    while (written === 0) await nextTurn();
+    assert.ok(written < 50);
+    await burst;
+    assert.equal(written, 50);
 });

@@ -25,12 +25,16 @@ export function keepStatements(database) {
         memoMethod(text) {
             const statement = database.prepare(text);
             if (!statement.reader) return statement;
-            const all = (parameters) =>
-                toObjects(statement.raw().all(parameters), namesOf(statement));
+            const names = namesOf(statement.raw());
+            const all = (parameters) => toObjects(statement.all(parameters), names);
             return { reader: true, all };
         },
     });
-    return (text) => statements.memo(text);
+    return (text) => {
+        // A kept statement would go on naming the columns as they were.
+        if (/^(alter|drop) /i.test(text)) statements.clear();
+        return statements.memo(text);
+    };
 }
 
 /** A compiled query's rows in batches. Another thread reads on while this one uses the last batch. */

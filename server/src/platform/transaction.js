@@ -9,6 +9,7 @@ const pendingByTransaction = new WeakMap();
 export async function transaction(ctx, work) {
     const pending = { subjects: new Set(), effects: [] };
     let isCommitting = false;
+    await ctx.dialect.awaitTurn();
     const attempt = ctx.db.transaction().execute(async (trx) => {
         pendingByTransaction.set(trx, pending);
         const value = await work(trx);
