@@ -58,8 +58,7 @@ export const settleCamera = (camera) => setState(frame(camera, getState().size))
 // The view changes at once, so that its experts are fetched while the map is still moving.
 const gliding = (camera) => ({ ...frame(camera, getState().size), glide: camera, group: null });
 
-const moveTo = (point, zoom = getState().camera.zoom) =>
-    setState(gliding(cameraAt(point, zoom)));
+const moveTo = (point, zoom = getState().camera.zoom) => setState(gliding(cameraAt(point, zoom)));
 
 export const zoomBy = (steps) => moveTo(getState().camera, getState().camera.zoom + steps);
 
